@@ -1,0 +1,19 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_WALLPAPER_COUNT = 100_000;
+export const MAX_IMAGE_PIXEL_COUNT = 250_000_000;
+export const MAX_IMAGE_BYTE_SIZE = 100 * MEGABYTE;
+export const MAX_DIRECTORY_DEPTH = 20;
+export const MAX_RULE_COUNT = 100;
+export const MAX_EXTRA_CONDITION_COUNT = 2;
+export const MAX_BACKUP_BYTE_SIZE = 64 * MEGABYTE;
+export const MAX_CHANGE_LOG_LENGTH = 1_000;
+export const MAX_RENDER_CACHE_BYTE_SIZE = 100 * MEGABYTE;
+export const MAX_NAME_LENGTH = 40;
+
+export const MIN_INTERVAL_MIN = 15;
+export const MAX_INTERVAL_MIN = 7 * 24 * 60;
+export const MIN_WEATHER_INTERVAL_MIN = 30;
+export const MAX_WEATHER_INTERVAL_MIN = 180;
+export const MIN_CLIP_DURATION_MS = 3_000;
+export const MAX_CLIP_DURATION_MS = 60_000;
