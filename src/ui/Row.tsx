@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "./Icon";
+import type { ColorName } from "./palette";
+import { Text } from "./Text";
+import { Thumbnail, type ThumbnailSource } from "./Thumbnail";
+import { sizes, spacing } from "./tokens";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export interface RowProps extends Omit<TouchableProps, "children" | "disabled"> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** `null` shows the placeholder. */
+  thumbnail?: ThumbnailSource;
+  /** Replaces the icon or thumbnail. */
+  leading?: ReactNode;
+  value?: string;
+  /** Non-interactive content at the end, such as a tag or an icon. */
+  trailing?: ReactNode;
+  /** A separate control at the end, outside the row's touch target. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  /** Color of the title and the icon. */
+  color?: ColorName;
+  subtitleColor?: ColorName;
+  /** Line limit of the title and of the subtitle. */
+  numberOfLines?: number;
+  isDisabled?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  thumbnail,
+  leading,
+  value,
+  trailing,
+  action,
+  hasChevron,
+  color,
+  subtitleColor = "secondary",
+  numberOfLines,
+  isDisabled,
+  style,
+  ...touchableProps
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={color ?? "accent"} />}
+      {thumbnail !== undefined && <Thumbnail source={thumbnail} width={40} height={56} />}
+      <View style={styles.texts}>
+        <Text color={color} numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color={subtitleColor} numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="bodySmall" color="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron_right" size={22} color="secondary" />}
+    </>
+  );
+  const contentStyle = [styles.content, Boolean(action) && styles.contentBeforeAction, style];
+
+  return (
+    <View style={styles.row}>
+      {touchableProps.onPress || touchableProps.onLongPress ? (
+        <Touchable
+          feedback="highlight"
+          disabled={isDisabled}
+          style={contentStyle}
+          {...touchableProps}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle} testID={touchableProps.testID}>
+          {content}
+        </View>
+      )}
+      {Boolean(action) && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  content: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 9,
+  },
+  contentBeforeAction: { paddingRight: spacing.xs },
+  texts: { flex: 1 },
+  value: { maxWidth: "45%" },
+  action: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm },
+});

@@ -1,0 +1,107 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { common } from "../i18n/common";
+import { IconButton } from "./IconButton";
+import { navigateBack } from "./navigateBack";
+import { Surface } from "./palette";
+import { Scrim } from "./Scrim";
+import { useSnackbarOffset } from "./snackbarContext";
+import { sizes, spacing, wallpaperPalette } from "./tokens";
+
+export interface WallpaperScreenProps {
+  /** Fills the screen, and receives the touches that no control takes. */
+  background: ReactNode;
+  /** `null` omits the button. */
+  backIcon?: "arrow_back" | "close" | null;
+  onBack?: () => void;
+  /** Text and chips between the back button and the actions, over a scrim. */
+  top?: ReactNode;
+  /** Round icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Controls over a scrim, with margins and gaps. Scrolls when it does not fit. */
+  bottom?: ReactNode;
+  /** Shows the background alone and keeps the controls mounted. */
+  areControlsHidden?: boolean;
+  /** Fills the space between the header and `bottom`, with no scrim. */
+  children?: ReactNode;
+}
+
+export function WallpaperScreen({
+  background,
+  backIcon = "arrow_back",
+  onBack = navigateBack,
+  top,
+  actions,
+  bottom,
+  areControlsHidden = false,
+  children,
+}: WallpaperScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [bottomHeight, setBottomHeight] = useState(0);
+  useSnackbarOffset(bottom ? bottomHeight : insets.bottom);
+
+  return (
+    <Surface kind="wallpaper">
+      <View style={styles.screen}>
+        <StatusBar style="light" />
+        <View style={StyleSheet.absoluteFill}>{background}</View>
+        <View style={[styles.layer, areControlsHidden && styles.hidden]}>
+          <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+            <View style={top ? styles.headerScrim : styles.statusBarScrim}>
+              <Scrim edge="top" />
+            </View>
+            {backIcon && (
+              <IconButton
+                variant="round"
+                size={sizes.touchTarget}
+                icon={backIcon}
+                label={backIcon === "close" ? common.close : common.back}
+                onPress={onBack}
+              />
+            )}
+            <View style={styles.top}>{top}</View>
+            {actions}
+          </View>
+          <View style={styles.middle}>{children}</View>
+          {Boolean(bottom) && (
+            <View
+              onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
+              style={styles.bottom}
+            >
+              <Scrim edge="bottom" />
+              <ScrollView
+                contentContainerStyle={[
+                  styles.bottomContent,
+                  { paddingBottom: insets.bottom + spacing.md },
+                ]}
+              >
+                {bottom}
+              </ScrollView>
+            </View>
+          )}
+        </View>
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden", backgroundColor: wallpaperPalette.background },
+  layer: { flex: 1, pointerEvents: "box-none" },
+  hidden: { opacity: 0 },
+  header: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: "box-none",
+  },
+  headerScrim: { position: "absolute", inset: 0, pointerEvents: "none" },
+  statusBarScrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  top: { flex: 1, alignItems: "flex-start", paddingLeft: spacing.xs, pointerEvents: "box-none" },
+  middle: { flex: 1, zIndex: 1, pointerEvents: "box-none" },
+  bottom: { flexShrink: 1 },
+  bottomContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});
