@@ -1,0 +1,48 @@
+import { getTimes } from "suncalc";
+
+import type { Coordinates } from "./fields";
+import { DAY_MS } from "./time";
+
+export interface SunEvent {
+  atMs: number;
+  type: "sunrise" | "sunset";
+}
+
+/** The sunrises and sunsets of the solar days around `timeMs`, ascending. */
+function listSunEvents(timeMs: number, { lat, lon }: Coordinates): SunEvent[] {
+  return [-1, 0, 1].flatMap((dayOffset) => {
+    const times = getTimes(new Date(timeMs + dayOffset * DAY_MS), lat, lon);
+    return (["sunrise", "sunset"] as const).flatMap((type) => {
+      const date = times[type];
+      return date ? [{ atMs: date.getTime(), type }] : [];
+    });
+  });
+}
+
+/** Returns null if the sun neither rises nor sets before the end of the next solar day. */
+export function getNextSunEvent(timeMs: number, location: Coordinates): SunEvent | null {
+  return listSunEvents(timeMs, location).find((event) => event.atMs > timeMs) ?? null;
+}
+
+/** True from sunrise, inclusive, to sunset, exclusive, and throughout a polar day. */
+export function isSunUp(timeMs: number, { lat, lon }: Coordinates): boolean {
+  const events = listSunEvents(timeMs, { lat, lon });
+  const previousEvent = events.filter((event) => event.atMs <= timeMs).pop();
+  if (previousEvent) return previousEvent.type === "sunrise";
+  const [nextEvent] = events;
+  if (nextEvent) return nextEvent.type === "sunset";
+  return getTimes(new Date(timeMs), lat, lon).alwaysUp === true;
+}
+
+/** The sun fields of a ConditionSnapshot, for the solar day that contains `timeMs`. */
+export function getSunFields(
+  timeMs: number,
+  location: Coordinates,
+): { isDay: boolean; sunrise: string | null; sunset: string | null } {
+  const { sunrise, sunset } = getTimes(new Date(timeMs), location.lat, location.lon);
+  return {
+    isDay: isSunUp(timeMs, location),
+    sunrise: sunrise?.toISOString() ?? null,
+    sunset: sunset?.toISOString() ?? null,
+  };
+}
