@@ -1,5 +1,9 @@
 const androidPreset = require("jest-expo/android/jest-preset");
 
+const dynamicImportPlugin = require.resolve("./test/setup/dynamicImportPlugin.js");
+const SCRIPT_PATTERN = "\\.[jt]sx?$";
+const [, androidBabelOptions] = androidPreset.transform[SCRIPT_PATTERN];
+
 const shared = {
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/browser/"],
   modulePathIgnorePatterns: ["<rootDir>/(android|pack|screenshots)/", "<rootDir>/(dev/)?dist/"],
@@ -29,7 +33,7 @@ module.exports = {
           {
             configFile: false,
             presets: ["@babel/preset-typescript"],
-            plugins: ["@babel/plugin-transform-modules-commonjs"],
+            plugins: [dynamicImportPlugin, "@babel/plugin-transform-modules-commonjs"],
           },
         ],
         "\\.(webp|png|jpg|mp4)$": "<rootDir>/test/setup/assetTransformer.js",
@@ -48,6 +52,10 @@ module.exports = {
       transform: {
         "\\.(webp|mp4)$": "<rootDir>/test/setup/assetTransformer.js",
         ...androidPreset.transform,
+        [SCRIPT_PATTERN]: [
+          "babel-jest",
+          { ...androidBabelOptions, plugins: [dynamicImportPlugin] },
+        ],
       },
       transformIgnorePatterns: [
         `/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`,

@@ -56,6 +56,7 @@ export function Slider({
       disabled={isDisabled}
       minimumTrackTintColor={palette.accent}
       maximumTrackTintColor={`${palette.secondary}66`}
+      thumbSize={20}
       thumbTintColor={palette.accent}
       onValueChange={(nextValue) => {
         playHaptic("tick");

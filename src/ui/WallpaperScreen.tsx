@@ -72,6 +72,7 @@ export function WallpaperScreen({
             >
               <Scrim edge="bottom" />
               <ScrollView
+                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[
                   styles.bottomContent,
                   { paddingBottom: insets.bottom + spacing.md },

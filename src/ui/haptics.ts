@@ -1,4 +1,5 @@
 import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
+import { logFailure } from "../services/logger";
 
 const HAPTICS = {
   tick: AndroidHaptics.Clock_Tick,
@@ -10,6 +11,6 @@ const HAPTICS = {
 /** Uses only constants that exist on every supported Android version. */
 export function playHaptic(kind: keyof typeof HAPTICS): void {
   performAndroidHapticsAsync(HAPTICS[kind]).catch((cause: unknown) => {
-    console.warn(`Haptic "${kind}" failed`, cause);
+    logFailure(`Haptic "${kind}" failed`, cause);
   });
 }

@@ -1,5 +1,6 @@
 import { useCallback } from "react";
 import { UserError } from "../domain/errors";
+import { logFailure } from "../services/logger";
 import { useSnackbar } from "./useSnackbar";
 
 export type ReportFailure = (cause: unknown, message: string) => void;
@@ -9,7 +10,7 @@ export function useReportFailure(): ReportFailure {
   const { showSnackbar } = useSnackbar();
   return useCallback(
     (cause, message) => {
-      console.warn(message, cause);
+      logFailure(message, cause);
       showSnackbar({ message: cause instanceof UserError ? cause.message : message });
     },
     [showSnackbar],
