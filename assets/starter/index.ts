@@ -1,0 +1,20 @@
+/** The wallpapers that ship in the app, as Metro asset IDs by category ID. */
+export const starterAssets: Record<string, { image: number; thumbnail: number }> = {
+  clear: { image: require("./clear.webp"), thumbnail: require("./clear.thumb.webp") },
+  cloudy: { image: require("./cloudy.webp"), thumbnail: require("./cloudy.thumb.webp") },
+  rain: { image: require("./rain.webp"), thumbnail: require("./rain.thumb.webp") },
+  storm: { image: require("./storm.webp"), thumbnail: require("./storm.thumb.webp") },
+  snow: { image: require("./snow.webp"), thumbnail: require("./snow.thumb.webp") },
+  fog: { image: require("./fog.webp"), thumbnail: require("./fog.thumb.webp") },
+  dawn: { image: require("./dawn.webp"), thumbnail: require("./dawn.thumb.webp") },
+  dusk: { image: require("./dusk.webp"), thumbnail: require("./dusk.thumb.webp") },
+  night: { image: require("./night.webp"), thumbnail: require("./night.thumb.webp") },
+  warm: { image: require("./warm.webp"), thumbnail: require("./warm.thumb.webp") },
+  cold: { image: require("./cold.webp"), thumbnail: require("./cold.thumb.webp") },
+  spring: { image: require("./spring.webp"), thumbnail: require("./spring.thumb.webp") },
+  autumn: { image: require("./autumn.webp"), thumbnail: require("./autumn.thumb.webp") },
+  christmas: { image: require("./christmas.webp"), thumbnail: require("./christmas.thumb.webp") },
+  birthday: { image: require("./birthday.webp"), thumbnail: require("./birthday.thumb.webp") },
+  "new-year": { image: require("./new-year.webp"), thumbnail: require("./new-year.thumb.webp") },
+  halloween: { image: require("./halloween.webp"), thumbnail: require("./halloween.thumb.webp") },
+};
