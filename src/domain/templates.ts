@@ -1,5 +1,6 @@
 import { LIVE_CATEGORY_ID } from "./category";
 import type { AnnualDate, Condition } from "./condition";
+import type { Hemisphere } from "./hemisphere";
 import { STARTER_LIST_ID } from "./list";
 import { DEFAULT_INTERVAL_MIN, type Rule, type Theme } from "./theme";
 import type { WeatherState } from "./weather";
@@ -19,8 +20,6 @@ export type TemplateId = (typeof TEMPLATE_IDS)[number];
 export function isTemplateId(themeId: string): themeId is TemplateId {
   return TEMPLATE_IDS.some((templateId) => templateId === themeId);
 }
-
-export type Hemisphere = "north" | "south";
 
 type TemplateRule = Omit<Rule, "id" | "themeId" | "priority">;
 
