@@ -27,6 +27,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
     }
 
     return {
+      openDialog,
       confirm: (options) =>
         openDialog((onResolve) => <ConfirmSheet options={options} onResolve={onResolve} />),
       chooseAction: (options) =>

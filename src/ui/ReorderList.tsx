@@ -71,7 +71,6 @@ export function ReorderList<Item>({
   const heldItem = items[heldIndex];
   if (heldItem !== undefined && !mountedRows.some(({ index }) => index === heldIndex)) {
     mountedRows.push({ item: heldItem, index: heldIndex });
-    // Moving a native view among its siblings would cancel its gesture.
     mountedRows.sort((first, second) => first.index - second.index);
   }
 

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   contentBeforeAction: { paddingRight: spacing.xs },
   texts: { flex: 1 },
   value: { maxWidth: "45%" },
-  action: { flexDirection: "row", alignItems: "center", paddingRight: spacing.sm },
+  action: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
 });

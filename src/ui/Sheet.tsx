@@ -24,6 +24,10 @@ export interface SheetProps {
   message?: string;
   /** "list" gives a fixed height and no margins to a child that scrolls itself. */
   body?: "scroll" | "list";
+  /** Keeps the title in view while the body scrolls. */
+  isTitlePinned?: boolean;
+  /** The least distance from the status bar. */
+  topGap?: number;
   /** Pinned below the body. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -31,7 +35,7 @@ export interface SheetProps {
 
 /** Material's limit for a bottom sheet. */
 const MAX_WIDTH = 640;
-const TOP_GAP = 72;
+const DEFAULT_TOP_GAP = 72;
 
 export function Sheet({ isOpen = true, ...props }: SheetProps): ReactElement | null {
   return isOpen ? <OpenSheet {...props} /> : null;
@@ -43,6 +47,8 @@ function OpenSheet({
   title,
   message,
   body = "scroll",
+  isTitlePinned = body === "list",
+  topGap = DEFAULT_TOP_GAP,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -55,7 +61,8 @@ function OpenSheet({
   const [footerHeight, setFooterHeight] = useState(0);
   // The native sheet cannot veto a dismissal, so keeping it means presenting it again.
   const [presentationCount, setPresentationCount] = useState(0);
-  const maxHeight = windowHeight - insets.top - insets.bottom - keyboardHeight - TOP_GAP;
+  const maxHeight =
+    windowHeight - insets.top - insets.bottom - Math.max(keyboardHeight + spacing.lg, topGap);
 
   function handleDismiss(): void {
     if (!isDirty) {
@@ -69,7 +76,7 @@ function OpenSheet({
   }
 
   const heading = title !== undefined && (
-    <View style={body === "list" ? styles.fixedHeading : styles.scrollingHeading}>
+    <View style={isTitlePinned ? styles.fixedHeading : styles.scrollingHeading}>
       <Text role="heading" variant="headline">
         {title}
       </Text>
@@ -83,7 +90,7 @@ function OpenSheet({
       enablePanDownToClose
       handleComponent={null}
       onClose={handleDismiss}
-      backgroundStyle={{ ...SHEET_SHAPE, backgroundColor: palette.background }}
+      backgroundStyle={{ ...SHEET_SHAPE, backgroundColor: palette.sheet }}
     >
       <Surface kind="system">
         {/* The sheet is a separate Android window, outside the app's gesture root. */}
@@ -98,18 +105,16 @@ function OpenSheet({
           >
             <View style={[styles.handle, { backgroundColor: palette.secondary }]} />
           </Touchable>
+          {isTitlePinned && heading}
           {body === "list" ? (
-            <View style={styles.listBody}>
-              {heading}
-              {children}
-            </View>
+            <View style={styles.listBody}>{children}</View>
           ) : (
             <ScrollView
               nestedScrollEnabled
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.scrollContent}
             >
-              {heading}
+              {!isTitlePinned && heading}
               {children}
             </ScrollView>
           )}

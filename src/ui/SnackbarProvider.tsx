@@ -17,21 +17,38 @@ function getDurationMs({ message, action }: SnackbarOptions): number {
   return Math.max(minimumMs, message.length * DURATION_PER_CHARACTER_MS);
 }
 
-export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
-  const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
-  // In mount order, so the last anchor of each kind is the topmost.
-  const [anchors, setAnchors] = useState<ReadonlyMap<string, SnackbarAnchor>>(new Map());
+interface ProviderState {
+  snackbar: SnackbarOptions | null;
+  /** In mount order, so the last anchor of each kind is the topmost. */
+  anchors: ReadonlyMap<string, SnackbarAnchor>;
+  /** The anchors that existed when the snackbar was shown. It never covers a later sheet. */
+  earlierAnchorIds: readonly string[];
+}
 
-  const controls = useMemo<SnackbarControls>(
-    () => ({
-      showSnackbar: (options) => setSnackbar({ ...options }),
-      hideSnackbar: () => setSnackbar(null),
-      setAnchor: (id, anchor) => setAnchors((current) => new Map(current).set(id, anchor)),
+const INITIAL_STATE: ProviderState = { snackbar: null, anchors: new Map(), earlierAnchorIds: [] };
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const [{ snackbar, anchors, earlierAnchorIds }, setState] = useState(INITIAL_STATE);
+
+  const controls = useMemo<SnackbarControls>(() => {
+    function updateState(getChanges: (current: ProviderState) => Partial<ProviderState>): void {
+      setState((current) => ({ ...current, ...getChanges(current) }));
+    }
+    return {
+      showSnackbar: (options) =>
+        updateState((current) => ({
+          snackbar: { ...options },
+          earlierAnchorIds: [...current.anchors.keys()],
+        })),
+      hideSnackbar: () => updateState(() => ({ snackbar: null })),
+      setAnchor: (id, anchor) =>
+        updateState((current) => ({ anchors: new Map(current.anchors).set(id, anchor) })),
       removeAnchor: (id) =>
-        setAnchors((current) => new Map([...current].filter(([key]) => key !== id))),
-    }),
-    [],
-  );
+        updateState((current) => ({
+          anchors: new Map([...current.anchors].filter(([key]) => key !== id)),
+        })),
+    };
+  }, []);
 
   useEffect(() => {
     if (!snackbar) return undefined;
@@ -40,7 +57,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   }, [snackbar, controls]);
 
   const topmostFirst = [...anchors].reverse().map(([id, anchor]) => ({ id, ...anchor }));
-  const sheetId = topmostFirst.find(({ kind }) => kind === "sheet")?.id ?? null;
+  const sheetId =
+    topmostFirst.find(({ id, kind }) => kind === "sheet" && earlierAnchorIds.includes(id))?.id ??
+    null;
   const bottomOffset = topmostFirst.find(({ kind }) => kind === "screen")?.bottomOffset ?? 0;
   const state = useMemo(() => ({ snackbar, sheetId }), [snackbar, sheetId]);
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import {
   Pressable,
   type StyleProp,
@@ -25,12 +25,16 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A sheet takes the input focus only once its window is shown. */
+const AUTO_FOCUS_DELAY_MS = 250;
+
 export function TextField({
   label,
   maxLength,
   error,
   icon,
   style,
+  autoFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -41,6 +45,12 @@ export function TextField({
   const focusColor = isFocused ? palette.accent : palette.border;
   const borderColor = error ? palette.error : focusColor;
   const { length } = inputProps.value;
+
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View style={[styles.container, style]}>

@@ -21,7 +21,7 @@ export interface SnackbarControls {
 
 export interface SnackbarState {
   snackbar: SnackbarOptions | null;
-  /** The topmost open sheet, which covers the root view and so draws the snackbar itself. */
+  /** The open sheet that draws the snackbar, because it covers the root view. */
   sheetId: string | null;
 }
 

@@ -3,6 +3,7 @@ import type { TextStyle } from "react-native";
 export interface Palette {
   scheme: "light" | "dark";
   background: string;
+  sheet: string;
   card: string;
   /** Fill of chips, tonal buttons and tracks. */
   control: string;
@@ -27,6 +28,7 @@ export interface Palette {
 export const lightPalette: Palette = {
   scheme: "light",
   background: "#F7F4FA",
+  sheet: "#F7F4FA",
   card: "#ECE8F1",
   control: "#DDD7E6",
   border: "transparent",
@@ -48,6 +50,7 @@ export const lightPalette: Palette = {
 export const darkPalette: Palette = {
   scheme: "dark",
   background: "#121118",
+  sheet: "#17151E",
   card: "#211F29",
   control: "#353241",
   border: "transparent",

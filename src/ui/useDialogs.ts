@@ -1,4 +1,4 @@
-import { createContext } from "react";
+import { createContext, type ReactElement } from "react";
 import type { IconName } from "./Icon";
 import type { ThumbnailSource } from "./Thumbnail";
 import { useRequiredContext } from "./useRequiredContext";
@@ -40,6 +40,10 @@ export interface PromptTextOptions {
 }
 
 export interface Dialogs {
+  /** Shows a custom sheet until it calls `onResolve`. */
+  openDialog: <Result>(
+    renderDialog: (onResolve: (result: Result) => void) => ReactElement,
+  ) => Promise<Result>;
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   /** Resolves with the chosen action's `value`, or `null` when dismissed. */
   chooseAction: <const Value>(options: ChooseActionOptions<Value>) => Promise<Value | null>;

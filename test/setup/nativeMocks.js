@@ -9,6 +9,13 @@ jest.mock("@expo/ui/community/bottom-sheet", () => require("./bottomSheetMock"))
 
 jest.mock("@react-native-community/slider", () => require("./sliderMock"));
 
+// expo-router's testing library installs this mock, which lacks these functions.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  clamp: (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum),
+  useReducedMotion: () => false,
+}));
+
 jest.mock("expo-video", () => require("./videoMock"));
 
 jest.mock("expo-symbols", () => ({ SymbolView: require("react-native").View }));
