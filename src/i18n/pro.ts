@@ -1,1 +1,46 @@
-export const pro = {};
+export const pro = {
+  name: "Wallvane Pro",
+  tag: "Pro",
+  headline: "Every day gets its own sky",
+  benefits: {
+    themes: { title: "Weekdays and Events themes", detail: "For each day, holiday and birthday" },
+    categories: {
+      title: "Six more collections",
+      detail: "Space, Abstract and four celebrations",
+    },
+    ads: { title: "No ads", detail: "And you support a small, private app" },
+  },
+  previewCategory: (categoryName: string): string => `Preview ${categoryName}`,
+  buy: (price: string): string => `Buy for ${price}`,
+  terms: "Pay once and keep it. No subscription.",
+  loadingPrice: "Getting the price",
+  unavailableTitle: "Google Play isn't available",
+  unavailableMessage: "Check your connection and that you're signed in to the Play Store.",
+  failedTitle: "The purchase didn't go through",
+  failedMessage: "Try again. If you were charged, tap Restore purchase.",
+  pendingTitle: "Your payment is pending",
+  pendingMessage: "Pro unlocks by itself when Google Play confirms it. You can leave this screen.",
+  checkPayment: "Check again",
+  thanksTitle: "Thank you",
+  thanksMessage: "Wallvane Pro is yours, on every phone with this Google account.",
+  restore: "Restore purchase",
+  restoreResults: {
+    purchased: "Wallvane Pro is unlocked.",
+    pending: "Your payment is still pending. Pro unlocks when it completes.",
+    none: "No purchase found. Check which account the Play Store is using.",
+  },
+  restoreFailed: "Couldn't reach Google Play. Check your connection and try again.",
+  revocation: {
+    title: "Pro is locked again",
+    themeTitle: (themeName: string): string => `${themeName} was turned off`,
+    message:
+      "Google Play no longer lists your Pro purchase. It was refunded, or the account changed.",
+    action: "See Pro",
+    dismissFailed: "Couldn't dismiss this. Try again.",
+  },
+  ad: {
+    tag: "Ad",
+    message: "More themes and art, no ads",
+    label: "Ad: Wallvane Pro. More themes and art, no ads.",
+  },
+};

@@ -1,0 +1,26 @@
+import type { KeyValueStore } from "../services/persistence";
+import type { ChangeEmitter } from "./changes";
+
+const NOTICE_KEY = "revocationNotice";
+
+/** Kept until the user dismisses it or buys Pro again. */
+export interface RevocationNotice {
+  /** The theme that the revocation deactivated, if any. */
+  themeName: string | null;
+}
+
+/** The stored value is the theme's name, or "" if no theme was deactivated. */
+export async function getRevocationNotice(store: KeyValueStore): Promise<RevocationNotice | null> {
+  const value = await store.getItem(NOTICE_KEY);
+  return value === null ? null : { themeName: value === "" ? null : value };
+}
+
+export async function setRevocationNotice(
+  store: KeyValueStore,
+  changes: ChangeEmitter,
+  notice: RevocationNotice | null,
+): Promise<void> {
+  if (notice) await store.setItem(NOTICE_KEY, notice.themeName ?? "");
+  else await store.removeItem(NOTICE_KEY);
+  changes.emit(["settings"]);
+}
