@@ -32,6 +32,7 @@ function SwitchIndicator({ value, onValueChange }: SwitchState): ReactElement {
     <View aria-hidden style={styles.indicator}>
       <Host
         matchContents
+        ignoreSafeArea="all"
         style={styles.host}
         colorScheme={palette.scheme}
         seedColor={palette.nativeSeed}
