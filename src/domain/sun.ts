@@ -1,21 +1,31 @@
-import { getTimes } from "suncalc";
+import { getPosition, getTimes } from "suncalc";
 
 import type { Coordinates } from "./fields";
-import { DAY_MS } from "./time";
+import { DAY_MS, SECOND_MS } from "./time";
 
 export interface SunEvent {
   atMs: number;
   type: "sunrise" | "sunset";
 }
 
+/**
+ * suncalc names an event by the half of the day that it falls in. At the poles the sun can rise in
+ * the second half, so the direction of travel decides.
+ */
+function createSunEvent(atMs: number, { lat, lon }: Coordinates): SunEvent {
+  const getAltitude = (timeMs: number): number => getPosition(new Date(timeMs), lat, lon).altitude;
+  const isRising = getAltitude(atMs + SECOND_MS) > getAltitude(atMs - SECOND_MS);
+  return { atMs, type: isRising ? "sunrise" : "sunset" };
+}
+
 /** The sunrises and sunsets of the solar days around `timeMs`, ascending. */
-function listSunEvents(timeMs: number, { lat, lon }: Coordinates): SunEvent[] {
+function listSunEvents(timeMs: number, location: Coordinates): SunEvent[] {
   return [-1, 0, 1].flatMap((dayOffset) => {
-    const times = getTimes(new Date(timeMs + dayOffset * DAY_MS), lat, lon);
-    return (["sunrise", "sunset"] as const).flatMap((type) => {
-      const date = times[type];
-      return date ? [{ atMs: date.getTime(), type }] : [];
-    });
+    const day = new Date(timeMs + dayOffset * DAY_MS);
+    const { sunrise, sunset } = getTimes(day, location.lat, location.lon);
+    return [sunrise, sunset].flatMap((date) =>
+      date ? createSunEvent(date.getTime(), location) : [],
+    );
   });
 }
 
