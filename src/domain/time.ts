@@ -11,3 +11,9 @@ export function toIsoString(timeMs: number): string {
 export function parseTimeOfDay(timeOfDay: string): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3, 5));
 }
+
+/** Returns null if no time is given. */
+export function getEarliestTime(timesMs: readonly (number | null | undefined)[]): number | null {
+  const givenTimesMs = timesMs.filter((timeMs) => typeof timeMs === "number");
+  return givenTimesMs.length === 0 ? null : Math.min(...givenTimesMs);
+}

@@ -74,6 +74,7 @@ export interface EngineStatus {
   failure: Pick<ChangeLogEntry, "at" | "failureCode" | "ruleId"> | null;
   pendingChange: PendingChange | null;
   hasPrevious: boolean;
+  isChanging: boolean;
   /** A rule of the active theme reads live wallpapers, and accessibility access is off. */
   isAccessibilityMissing: boolean;
   /** Another wallpaper has replaced our WallpaperService. */

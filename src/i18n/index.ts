@@ -1,6 +1,7 @@
 import { addWizard } from "./addWizard";
 import { backup } from "./backup";
 import { builtIns } from "./builtIns";
+import { common } from "./common";
 import { conditions } from "./conditions";
 import { detail } from "./detail";
 import { directories } from "./directories";
@@ -27,6 +28,7 @@ export const strings = {
   addWizard,
   backup,
   builtIns,
+  common,
   conditions,
   detail,
   directories,

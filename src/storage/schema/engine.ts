@@ -18,8 +18,10 @@ CREATE TABLE change_log (
 CREATE INDEX change_log_by_wallpaper ON change_log (wallpaper_id);
 
 CREATE TABLE render_cache (
-  file_name TEXT PRIMARY KEY,
+  render_key TEXT PRIMARY KEY,
+  file_name TEXT NOT NULL,
   byte_size INTEGER NOT NULL,
   use_sequence INTEGER NOT NULL
 ) WITHOUT ROWID;
+CREATE INDEX render_cache_by_use ON render_cache (use_sequence, byte_size);
 `;

@@ -1,7 +1,7 @@
 /**
- * A source (category or list) holds its pick state: `cursor` and `last_wallpaper_id` for ordered
- * picks, `shuffle_cycle` for random ones. Its items hold `position`, `shuffle_cycle` and
- * `shuffle_key`, so that either pick is one index lookup.
+ * A source (category or list) holds its pick state: `cursor` and `cursor_wallpaper_id` for ordered
+ * picks, `shuffle_cycle` and `last_wallpaper_id` for random ones. Its items hold `position`,
+ * `shuffle_cycle` and `shuffle_key`, so that either pick is one index lookup.
  */
 export const LIBRARY_TABLES = `
 CREATE TABLE categories (
@@ -14,6 +14,7 @@ CREATE TABLE categories (
   visible_count INTEGER NOT NULL DEFAULT 0,
   hidden_count INTEGER NOT NULL DEFAULT 0,
   cursor INTEGER NOT NULL DEFAULT 0,
+  cursor_wallpaper_id TEXT,
   last_wallpaper_id TEXT,
   shuffle_cycle INTEGER NOT NULL DEFAULT 0
 );
@@ -99,6 +100,7 @@ CREATE TABLE lists (
   name TEXT NOT NULL,
   mode TEXT NOT NULL,
   cursor INTEGER NOT NULL DEFAULT 0,
+  cursor_wallpaper_id TEXT,
   last_wallpaper_id TEXT,
   shuffle_cycle INTEGER NOT NULL DEFAULT 0
 );
