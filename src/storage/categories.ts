@@ -50,3 +50,9 @@ export function setDownloadState(
     database.run("UPDATE categories SET download_state = ? WHERE id = ?", [state, categoryId]),
   );
 }
+
+export function setCategoryName(database: Database, categoryId: string, name: string): void {
+  database.transact(["categories"], () =>
+    database.run("UPDATE categories SET name = ? WHERE id = ?", [name, categoryId]),
+  );
+}

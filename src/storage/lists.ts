@@ -1,8 +1,32 @@
+import type { Order } from "../domain/fields";
 import type { WallpaperList } from "../domain/list";
 import type { Database } from "./database";
 
 /** A list without its items. */
 export type ListHeader = Pick<WallpaperList, "id" | "name" | "mode">;
+
+export interface ListSummary extends ListHeader {
+  /** Excludes hidden wallpapers. */
+  itemCount: number;
+}
+
+/** A stored entry of a list, as `restoreListItem` needs it. */
+export interface ListItem {
+  listId: string;
+  wallpaperId: string;
+  position: number;
+  shuffleCycle: number;
+}
+
+/** In creation order. */
+export function listLists(database: Database): ListSummary[] {
+  return database.getAll(
+    `SELECT id, name, mode, (
+       SELECT count(*) FROM list_items JOIN wallpapers ON wallpapers.id = wallpaper_id
+       WHERE list_id = lists.id AND hidden = 0) AS itemCount
+     FROM lists ORDER BY rowid`,
+  );
+}
 
 export function getListHeader(database: Database, listId: string): ListHeader | null {
   return database.getFirst("SELECT id, name, mode FROM lists WHERE id = ?", [listId]);
@@ -37,4 +61,78 @@ export function appendListItems(
       [listId, JSON.stringify(wallpaperIds)],
     ),
   );
+}
+
+export function setListName(database: Database, listId: string, name: string): void {
+  database.transact(["lists"], () =>
+    database.run("UPDATE lists SET name = ? WHERE id = ?", [name, listId]),
+  );
+}
+
+/** Also sets the order of every rule that reads the list. */
+export function setListMode(database: Database, listId: string, mode: Order): void {
+  database.transact(["lists", "themes"], () => {
+    database.run("UPDATE lists SET mode = ? WHERE id = ?", [mode, listId]);
+    database.run("UPDATE rules SET pick_order = ? WHERE list_id = ?", [mode, listId]);
+  });
+}
+
+function getListItem(database: Database, listId: string, wallpaperId: string): ListItem | null {
+  return database.getFirst(
+    `SELECT list_id AS listId, wallpaper_id AS wallpaperId, position, shuffle_cycle AS shuffleCycle
+     FROM list_items WHERE list_id = ? AND wallpaper_id = ?`,
+    [listId, wallpaperId],
+  );
+}
+
+/** Gives an item the position of `targetWallpaperId`, and shifts the items between them. */
+export function moveListItem(
+  database: Database,
+  listId: string,
+  wallpaperId: string,
+  targetWallpaperId: string,
+): void {
+  const item = getListItem(database, listId, wallpaperId);
+  const target = getListItem(database, listId, targetWallpaperId);
+  if (!item || !target) return;
+  database.transact(["lists"], () =>
+    database.run(
+      `UPDATE list_items SET position = iif(position = ?2, ?3, position + sign(?2 - ?3))
+       WHERE list_id = ?1 AND position BETWEEN min(?2, ?3) AND max(?2, ?3)`,
+      [listId, item.position, target.position],
+    ),
+  );
+}
+
+/** Returns the removed entry, or null if the list lacks the wallpaper. */
+export function removeListItem(
+  database: Database,
+  listId: string,
+  wallpaperId: string,
+): ListItem | null {
+  const item = getListItem(database, listId, wallpaperId);
+  database.transact(["lists"], () =>
+    database.run("DELETE FROM list_items WHERE list_id = ? AND wallpaper_id = ?", [
+      listId,
+      wallpaperId,
+    ]),
+  );
+  return item;
+}
+
+/** Undoes `removeListItem`. If another item has taken the position, later items shift. */
+export function restoreListItem(database: Database, item: ListItem): void {
+  const { listId, wallpaperId, position, shuffleCycle } = item;
+  database.transact(["lists"], () => {
+    database.run(
+      `UPDATE list_items SET position = position + 1 WHERE list_id = ?1 AND position >= ?2
+       AND EXISTS (SELECT 1 FROM list_items WHERE list_id = ?1 AND position = ?2)`,
+      [listId, position],
+    );
+    database.run(
+      `INSERT INTO list_items (list_id, wallpaper_id, position, shuffle_cycle) VALUES (?, ?, ?, ?)
+       ON CONFLICT DO NOTHING`,
+      [listId, wallpaperId, position, shuffleCycle],
+    );
+  });
 }
