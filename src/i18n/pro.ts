@@ -1,14 +1,9 @@
 export const pro = {
   name: "Wallvane Pro",
-  tag: "Pro",
-  headline: "Every day gets its own sky",
   benefits: {
-    themes: { title: "Weekdays and Events themes", detail: "For each day, holiday and birthday" },
-    categories: {
-      title: "Six more collections",
-      detail: "Space, Abstract and four celebrations",
-    },
-    ads: { title: "No ads", detail: "And you support a small, private app" },
+    themes: "The Weekdays and Events themes",
+    categories: "Space, Abstract and four event collections",
+    ads: "No ads",
   },
   previewCategory: (categoryName: string): string => `Preview ${categoryName}`,
   buy: (price: string): string => `Buy for ${price}`,
@@ -22,7 +17,7 @@ export const pro = {
   pendingMessage: "Pro unlocks by itself when Google Play confirms it. You can leave this screen.",
   checkPayment: "Check again",
   thanksTitle: "Thank you",
-  thanksMessage: "Wallvane Pro is yours, on every phone with this Google account.",
+  thanksMessage: "Wallvane Pro is yours to keep.",
   restore: "Restore purchase",
   restoreResults: {
     purchased: "Wallvane Pro is unlocked.",

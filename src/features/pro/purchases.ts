@@ -1,6 +1,6 @@
 import type { PurchaseResult } from "../../services/billing";
 import { withTimeout } from "../../services/clock";
-import { setRevocationNotice } from "../../storage/revocationNotice";
+import { setPaymentPending, setRevocationNotice } from "../../storage/purchaseState";
 import { getActiveTheme, setActiveTheme } from "../../storage/themes";
 import type { Runtime } from "../../store/runtime";
 import { isProTheme } from "./proAccess";
@@ -9,19 +9,8 @@ const STORE_TIMEOUT_MS = 20_000;
 
 export type PurchaseStatus = PurchaseResult["status"];
 
-export interface ProOffer {
-  price: string;
-  isPaymentPending: boolean;
-}
-
-export async function getProOffer({ services: { billing, clock } }: Runtime): Promise<ProOffer> {
-  const [price, purchase] = await withTimeout(
-    clock,
-    "The price query",
-    STORE_TIMEOUT_MS,
-    Promise.all([billing.getPrice(), billing.restore()]),
-  );
-  return { price, isPaymentPending: purchase.status === "pending" };
+export function getProPrice({ services: { billing, clock } }: Runtime): Promise<string> {
+  return withTimeout(clock, "The price query", STORE_TIMEOUT_MS, billing.getPrice());
 }
 
 export function dismissRevocationNotice({ services, storage }: Runtime): Promise<void> {
@@ -29,12 +18,13 @@ export function dismissRevocationNotice({ services, storage }: Runtime): Promise
 }
 
 async function storeResult(runtime: Runtime, result: PurchaseResult): Promise<PurchaseStatus> {
-  const { settings } = runtime.storage;
+  const { changes, settings } = runtime.storage;
   const { proUnlocked, purchaseId } = settings.get();
   if (result.status === "purchased" && !(proUnlocked && purchaseId === result.purchaseId)) {
     await settings.update({ proUnlocked: true, purchaseId: result.purchaseId });
     await dismissRevocationNotice(runtime);
   }
+  await setPaymentPending(runtime.services.keyValueStore, changes, result.status === "pending");
   return result.status;
 }
 

@@ -1,16 +1,25 @@
-import { getRevocationNotice, type RevocationNotice } from "../../storage/revocationNotice";
+import {
+  getRevocationNotice,
+  isPaymentPending,
+  type RevocationNotice,
+} from "../../storage/purchaseState";
 import { api } from "../../store/api";
-import { getProOffer, type ProOffer } from "./purchases";
+import { getProPrice } from "./purchases";
 
-export const { useProOfferQuery, useRevocationNoticeQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    proOffer: build.query<ProOffer, void>({
-      query: () => getProOffer,
-      keepUnusedDataFor: 0,
+export const { useIsPaymentPendingQuery, useProPriceQuery, useRevocationNoticeQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      isPaymentPending: build.query<boolean, void>({
+        query: () => (runtime) => isPaymentPending(runtime.services.keyValueStore),
+        providesTags: ["settings"],
+      }),
+      proPrice: build.query<string, void>({
+        query: () => getProPrice,
+        keepUnusedDataFor: 0,
+      }),
+      revocationNotice: build.query<RevocationNotice | null, void>({
+        query: () => (runtime) => getRevocationNotice(runtime.services.keyValueStore),
+        providesTags: ["settings"],
+      }),
     }),
-    revocationNotice: build.query<RevocationNotice | null, void>({
-      query: () => (runtime) => getRevocationNotice(runtime.services.keyValueStore),
-      providesTags: ["settings"],
-    }),
-  }),
-});
+  });

@@ -2,6 +2,7 @@ import type { KeyValueStore } from "../services/persistence";
 import type { ChangeEmitter } from "./changes";
 
 const NOTICE_KEY = "revocationNotice";
+const PAYMENT_PENDING_KEY = "paymentPending";
 
 /** Kept until the user dismisses it or buys Pro again. */
 export interface RevocationNotice {
@@ -22,5 +23,20 @@ export async function setRevocationNotice(
 ): Promise<void> {
   if (notice) await store.setItem(NOTICE_KEY, notice.themeName ?? "");
   else await store.removeItem(NOTICE_KEY);
+  changes.emit(["settings"]);
+}
+
+/** True if the store's last answer was a payment that has not completed. */
+export async function isPaymentPending(store: KeyValueStore): Promise<boolean> {
+  return (await store.getItem(PAYMENT_PENDING_KEY)) === "true";
+}
+
+export async function setPaymentPending(
+  store: KeyValueStore,
+  changes: ChangeEmitter,
+  isPending: boolean,
+): Promise<void> {
+  if (isPending === (await isPaymentPending(store))) return;
+  await store.setItem(PAYMENT_PENDING_KEY, String(isPending));
   changes.emit(["settings"]);
 }
