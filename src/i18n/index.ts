@@ -7,6 +7,7 @@ import { detail } from "./detail";
 import { directories } from "./directories";
 import { downloads } from "./downloads";
 import { editor } from "./editor";
+import { format } from "./format";
 import { help } from "./help";
 import { history } from "./history";
 import { home } from "./home";
@@ -34,6 +35,7 @@ export const strings = {
   directories,
   downloads,
   editor,
+  format,
   help,
   history,
   home,

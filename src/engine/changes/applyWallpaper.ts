@@ -51,7 +51,7 @@ function writeOwnContent(context: EngineContext, content: OwnWallpaperContent): 
   return awaitService(context, "setOwnContent", write, WRITE_TIMEOUT_MS);
 }
 
-/** Leaves a pending change. Without a rule the request is a tap, so the user confirms the picker. */
+/** Leaves a pending change. The user confirms "Set now" and the first use of our service. */
 export async function applyThroughPicker(
   context: EngineContext,
   { wallpaper, content, contentKey }: PreparedWallpaper,
@@ -61,7 +61,8 @@ export async function applyThroughPicker(
   const component =
     content.kind === "live" ? content.component : context.services.liveWallpapers.ownComponent;
   const change = { wallpaperId: wallpaper.id, contentKey, component, request };
-  if (request.ruleId === null) await openPicker(context, change, null);
+  const isFirstUse = request.cause === "activation" && content.kind !== "live";
+  if (request.ruleId === null || isFirstUse) await openPicker(context, change, null);
   else await startAutomaticPickerChange(context, change);
 }
 
@@ -84,10 +85,18 @@ export async function applyWallpaper(
 
   const appliedComponent = await getAppliedComponent(context);
   const isOwnServiceApplied = appliedComponent === services.liveWallpapers.ownComponent;
+  const isActivation = request.cause === "activation";
   const themeHasVideo =
-    (isOwnServiceApplied || state.isOwnServiceExpected) && hasVideoInActiveTheme(context);
+    (isOwnServiceApplied || state.isOwnServiceExpected || isActivation) &&
+    hasVideoInActiveTheme(context);
   const { target } = request;
-  const route = chooseRoute({ kind: content.kind, target, isOwnServiceApplied, themeHasVideo });
+  const route = chooseRoute({
+    kind: content.kind,
+    target,
+    isOwnServiceApplied,
+    themeHasVideo,
+    isActivation,
+  });
 
   if (content.kind === "live" && content.component === appliedComponent) {
     state.isOwnServiceExpected = false;

@@ -8,23 +8,21 @@ export interface RouteInput {
   target: Target;
   isOwnServiceApplied: boolean;
   themeHasVideo: boolean;
+  /** The user is in the app, and has just been told about the picker. */
+  isActivation: boolean;
 }
 
-export function chooseRoute({
-  kind,
-  target,
-  isOwnServiceApplied,
-  themeHasVideo,
-}: RouteInput): Route {
+export function chooseRoute(input: RouteInput): Route {
+  const { kind, target, isOwnServiceApplied, themeHasVideo, isActivation } = input;
   switch (kind) {
     case "live":
       return "systemPicker";
     case "video":
       return isOwnServiceApplied ? "ownService" : "systemPicker";
     case "static":
+      if (!themeHasVideo || target === "lock") return "systemStill";
       // A system still on the home screen would displace our service, which the next video needs.
-      return isOwnServiceApplied && themeHasVideo && target !== "lock"
-        ? "ownService"
-        : "systemStill";
+      if (isOwnServiceApplied) return "ownService";
+      return isActivation ? "systemPicker" : "systemStill";
   }
 }
