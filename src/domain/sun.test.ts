@@ -42,6 +42,14 @@ describe("isSunUp", () => {
     expect(isSunUp(Date.parse("2027-06-21T23:30Z"), REYKJAVIK)).toBe(true);
   });
 
+  test("is true from 06:00 to 18:00 local time where no sun times can be computed", () => {
+    const results = ["05:59", "06:00", "17:59", "18:00"].map((time) =>
+      isSunUp(Date.parse(`2027-05-03T${time}Z`), { lat: NaN, lon: 0 }),
+    );
+
+    expect(results).toEqual([false, true, true, false]);
+  });
+
   test("follows the location and not the phone's time zone", () => {
     process.env.TZ = "America/Los_Angeles";
 

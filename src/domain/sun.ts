@@ -3,6 +3,10 @@ import { getPosition, getTimes } from "suncalc";
 import type { Coordinates } from "./fields";
 import { DAY_MS, SECOND_MS } from "./time";
 
+/** Local hours that stand in for the sun where it cannot be computed. */
+const FALLBACK_SUNRISE_HOUR = 6;
+const FALLBACK_SUNSET_HOUR = 18;
+
 export interface SunEvent {
   atMs: number;
   type: "sunrise" | "sunset";
@@ -41,7 +45,10 @@ export function isSunUp(timeMs: number, { lat, lon }: Coordinates): boolean {
   if (previousEvent) return previousEvent.type === "sunrise";
   const [nextEvent] = events;
   if (nextEvent) return nextEvent.type === "sunset";
-  return getTimes(new Date(timeMs), lat, lon).alwaysUp === true;
+  const { alwaysUp, alwaysDown } = getTimes(new Date(timeMs), lat, lon);
+  if (alwaysUp || alwaysDown) return alwaysUp === true;
+  const hour = new Date(timeMs).getHours();
+  return hour >= FALLBACK_SUNRISE_HOUR && hour < FALLBACK_SUNSET_HOUR;
 }
 
 /** The sun fields of a ConditionSnapshot, for the solar day that contains `timeMs`. */

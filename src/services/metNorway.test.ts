@@ -59,7 +59,9 @@ afterAll(() => {
   server.closeAllConnections();
   server.close();
 });
+afterEach(() => jest.restoreAllMocks());
 beforeEach(() => {
+  jest.spyOn(Math, "random").mockReturnValue(0);
   nowMs = FORECAST_START_MS + HOUR_MS / 2;
   requests = [];
   respondWith(200, BODY, {
@@ -116,6 +118,12 @@ describe("a successful response", () => {
       expiresAt: "2027-05-03T09:00:00.000Z",
       lastModified: LAST_MODIFIED,
     });
+  });
+
+  test("expires up to 2 minutes after its Expires header", async () => {
+    jest.spyOn(Math, "random").mockReturnValue(0.75);
+
+    expect((await getSnapshot()).expiresAt).toBe("2027-05-03T09:01:30.000Z");
   });
 
   test("may have status 203 and no cache headers", async () => {

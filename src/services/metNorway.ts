@@ -1,6 +1,6 @@
 import { roundCoordinates } from "../domain/coordinates";
 import { getSunFields } from "../domain/sun";
-import { HOUR_MS, toIsoString } from "../domain/time";
+import { HOUR_MS, MINUTE_MS, toIsoString } from "../domain/time";
 import { type ConditionSnapshot, findForecastEntry, type ForecastEntry } from "../domain/weather";
 import { type Clock, withTimeout } from "./clock";
 import { type ConditionSource, WEATHER_TIMEOUT_MS, WeatherRefusedError } from "./conditionSource";
@@ -10,6 +10,8 @@ const FORECAST_PATH = "/weatherapi/locationforecast/2.0/compact";
 const FORECAST_DURATION_MS = 48 * HOUR_MS;
 /** The longest period that one entry describes. */
 const MAX_ENTRY_DURATION_MS = 6 * HOUR_MS;
+/** Added to the expiry at random, so that phones in one area do not all ask at the same instant. */
+const MAX_JITTER_MS = 2 * MINUTE_MS;
 
 interface MetNorwayOptions {
   clock: Clock;
@@ -32,7 +34,7 @@ async function readResponse(
   cached: ForecastResponse | null,
 ): Promise<ForecastResponse> {
   const { status, headers } = response;
-  const expiresAtMs = Date.parse(headers.get("Expires") ?? "");
+  const expiresAtMs = Date.parse(headers.get("Expires") ?? "") + Math.random() * MAX_JITTER_MS;
   const expiresAt = Number.isNaN(expiresAtMs) ? null : toIsoString(expiresAtMs);
 
   if (status === 304 && cached) {

@@ -10,10 +10,11 @@ const WITH_PRO_WALLPAPERS = `
     JOIN wallpapers ON wallpapers.parent_id = pro_wallpapers.id
   )`;
 
-/** True for the bundled art of a Pro category and for edited copies of it. */
-export function isProWallpaperId(database: Database, wallpaperId: string): boolean {
-  const sql = `${WITH_PRO_WALLPAPERS} SELECT 1 FROM pro_wallpapers WHERE id = ?`;
-  return database.getFirst(sql, [wallpaperId]) !== null;
+/** True if any ID is the bundled art of a Pro category, or an edited copy of it. */
+export function hasProWallpaperId(database: Database, wallpaperIds: readonly string[]): boolean {
+  const sql = `${WITH_PRO_WALLPAPERS}
+    SELECT 1 FROM json_each(?) WHERE value IN (SELECT id FROM pro_wallpapers) LIMIT 1`;
+  return database.getFirst(sql, [JSON.stringify(wallpaperIds)]) !== null;
 }
 
 export function hasProListItem(database: Database, listId: string): boolean {

@@ -2,7 +2,7 @@ import type { Source, Theme } from "../../domain/theme";
 import type { Wallpaper } from "../../domain/wallpaper";
 import { getCategory } from "../../storage/categories";
 import type { Database } from "../../storage/database";
-import { hasProListItem, isProWallpaperId } from "../../storage/proContent";
+import { hasProListItem, hasProWallpaperId } from "../../storage/proContent";
 
 function isProSource(database: Database, { sourceType, sourceId }: Source): boolean {
   return sourceType === "category"
@@ -17,5 +17,5 @@ export function isProTheme(database: Database, theme: Pick<Theme, "pro" | "rules
 
 /** The user's own photo is never Pro, whatever its category. */
 export function isProWallpaper(database: Database, wallpaper: Pick<Wallpaper, "id">): boolean {
-  return isProWallpaperId(database, wallpaper.id);
+  return hasProWallpaperId(database, [wallpaper.id]);
 }
