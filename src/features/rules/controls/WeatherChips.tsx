@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+
+import { type WeatherState, weatherStateSchema } from "../../../domain/weather";
+import { strings } from "../../../i18n";
+import { Chip, ChipGroup } from "../../../ui/Chip";
+import { WEATHER_ICONS } from "../conditionIcons";
+
+interface WeatherChipsProps {
+  role: "radio" | "checkbox";
+  selection: readonly WeatherState[];
+  onPress: (state: WeatherState) => void;
+}
+
+export function WeatherChips({ role, selection, onPress }: WeatherChipsProps): ReactElement {
+  return (
+    <ChipGroup>
+      {weatherStateSchema.options.map((state) => (
+        <Chip
+          key={state}
+          role={role}
+          icon={WEATHER_ICONS[state]}
+          label={strings.conditions.weather[state].name}
+          isSelected={selection.includes(state)}
+          onPress={() => onPress(state)}
+          style={{ flexGrow: 1, flexBasis: "30%", flexShrink: 0 }}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
