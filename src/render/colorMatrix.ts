@@ -3,7 +3,7 @@ import type { EffectSet } from "../domain/effects";
 /** Rec. 709 weights of red, green and blue. */
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 /** The share of a pixel's chroma that a tint replaces. */
-const TINT_STRENGTH = 0.55;
+const TINT_STRENGTH = 0.35;
 /** The gain at a value of 1; a value of -1 gives the reciprocal. */
 const MAX_BRIGHTNESS_GAIN = 2.5;
 const MAX_CONTRAST_GAIN = 2;

@@ -12,8 +12,6 @@ export const MATTE_COLOR = "#FFFFFF";
 
 /** One step of `blur` is a sigma of 1 on a canvas of this width. */
 const BLUR_REFERENCE_WIDTH = 400;
-/** A Gaussian blur reads no pixel that is further away than this many sigmas. */
-const BLUR_RADIUS_IN_SIGMAS = 3;
 const MAX_VIGNETTE_OPACITY = 0.9;
 /** Relative to the distance from the center to a corner. */
 const VIGNETTE_INNER_RADIUS = 0.3;
@@ -34,51 +32,52 @@ export function drawWallpaper(
   canvas: SkCanvas,
   drawing: WallpaperDrawing,
 ): void {
-  drawImage(graphics, canvas, drawing);
-  if (drawing.effects && drawing.effects.vignette > 0) {
-    drawVignette(graphics, canvas, drawing.size, drawing.effects.vignette);
+  const { image, size, effects } = drawing;
+  if (!effects) {
+    drawImage(graphics, canvas, image, size);
+    return;
   }
+  beginFilterLayer(graphics, canvas, size, effects);
+  drawImage(graphics, canvas, image, size);
+  canvas.restore();
+  if (effects.vignette > 0) drawVignette(graphics, canvas, size, effects.vignette);
 }
 
 function drawImage(
-  { Skia, BlendMode, FilterMode, MipmapMode, TileMode }: Graphics,
+  { Skia, FilterMode, MipmapMode }: Graphics,
   canvas: SkCanvas,
-  { image, size, effects }: WallpaperDrawing,
+  image: SkImage,
+  size: Size,
 ): void {
-  const imageSize = { width: image.width(), height: image.height() };
-  const scale = getCoverScale(imageSize, size);
-  const sigma = ((effects?.blur ?? 0) * size.width) / BLUR_REFERENCE_WIDTH;
-  // The mirrored image continues into this margin, so that the blur does not fade at the edges.
-  const margin = Math.ceil(sigma * BLUR_RADIUS_IN_SIGMAS);
+  const scale = getCoverScale({ width: image.width(), height: image.height() }, size);
+  const width = size.width / scale;
+  const height = size.height / scale;
+  const crop = { x: (image.width() - width) / 2, y: (image.height() - height) / 2, width, height };
+  canvas.drawColor(Skia.Color(MATTE_COLOR));
+  canvas.drawImageRectOptions(
+    image,
+    crop,
+    { x: 0, y: 0, ...size },
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
+}
 
+/** Starts a layer that gets the color effects and the blur when the canvas is restored. */
+function beginFilterLayer(
+  { Skia, TileMode }: Graphics,
+  canvas: SkCanvas,
+  size: Size,
+  effects: EffectSet,
+): void {
+  const sigma = (effects.blur * size.width) / BLUR_REFERENCE_WIDTH;
   runWithDisposal((track) => {
-    const matrix = track(Skia.Matrix());
-    matrix.translate(
-      (size.width - imageSize.width * scale) / 2,
-      (size.height - imageSize.height * scale) / 2,
-    );
-    matrix.scale(scale, scale);
-    const imageShader = track(
-      image.makeShaderOptions(
-        TileMode.Mirror,
-        TileMode.Mirror,
-        FilterMode.Linear,
-        MipmapMode.None,
-        matrix,
-      ),
-    );
-    const matteShader = track(Skia.Shader.MakeColor(Skia.Color(MATTE_COLOR)));
-
     const paint = track(Skia.Paint());
-    paint.setShader(track(Skia.Shader.MakeBlend(BlendMode.SrcOver, matteShader, imageShader)));
-    if (effects)
-      paint.setColorFilter(track(Skia.ColorFilter.MakeMatrix(createColorMatrix(effects))));
+    paint.setColorFilter(track(Skia.ColorFilter.MakeMatrix(createColorMatrix(effects))));
+    // Clamping repeats the edge pixels, so that the blur does not fade at the edges.
     if (sigma > 0)
-      paint.setImageFilter(track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Decal)));
-    canvas.drawRect(
-      { x: -margin, y: -margin, width: size.width + 2 * margin, height: size.height + 2 * margin },
-      paint,
-    );
+      paint.setImageFilter(track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp)));
+    canvas.saveLayer(paint, { x: 0, y: 0, ...size });
   });
 }
 
