@@ -1,0 +1,43 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { Wallpaper } from "../../domain/wallpaper";
+import { VideoPreview } from "../video/VideoPreview";
+
+/** Live wallpapers offer only a small thumbnail, whose pixels would show at full size. */
+const LIVE_THUMBNAIL_BLUR_RADIUS = 16;
+
+interface WallpaperPictureProps {
+  wallpaper: Wallpaper;
+  /** Applies to a video. */
+  isPlaying?: boolean;
+  /** Called if a still image cannot be loaded. */
+  onError?: () => void;
+}
+
+/** Fills its parent with a wallpaper of any kind, in the crop that the screen gets. */
+export function WallpaperPicture({
+  wallpaper,
+  isPlaying,
+  onError,
+}: WallpaperPictureProps): ReactElement {
+  if (wallpaper.kind === "video")
+    return <VideoPreview wallpaper={wallpaper} isPlaying={isPlaying} />;
+
+  const isLive = wallpaper.kind === "live";
+  return (
+    <Image
+      source={isLive ? wallpaper.thumbUri || null : wallpaper.uri}
+      blurRadius={isLive ? LIVE_THUMBNAIL_BLUR_RADIUS : 0}
+      accessibilityLabel=""
+      contentFit="cover"
+      onError={isLive ? undefined : onError}
+      style={styles.picture}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { position: "absolute", inset: 0, pointerEvents: "none" },
+});
