@@ -4,8 +4,7 @@ export const downloads = {
   download: "Download category",
   summary: (count: number, size: string): string => `${library.wallpaperCount(count)} · ${size}`,
   downloading: (categoryName: string): string => `Downloading ${categoryName}`,
-  queued: (categoryName: string): string => `${categoryName} is in line`,
-  waiting: "Waiting",
+  waiting: "Waiting in line",
   connecting: "Connecting",
   progress: (completedCount: number, totalCount: number, size: string): string =>
     `${completedCount} of ${totalCount} · ${size}`,

@@ -53,7 +53,7 @@ export const library = {
   hiddenCount: (count: number): string => `${count.toLocaleString()} hidden`,
   hiddenTitle: "Hidden",
   hiddenNote: "Themes and lists skip these. Tap the ones you want back.",
-  viewHidden: "View hidden wallpapers",
+  nothingHidden: "Nothing is hidden",
   showAgain: (count: number): string => `Show ${formatWallpaperCount(count)} again`,
   showAllAgain: "Show all again",
   shownAgain: (count: number): string => `${formatWallpaperCount(count)} shown again`,

@@ -13,7 +13,7 @@ export const lists = {
   newList: "New list",
   renameList: "Rename list",
   deleteList: "Delete list",
-  listOptions: "List options",
+  notDeletable: "The Interval List theme starts from this list",
   optionsOf: (listName: string): string => `Options for ${listName}`,
   summary: (itemCount: number, mode: Order): string =>
     `${library.wallpaperCount(itemCount)} · ${modes[mode]}`,

@@ -22,7 +22,7 @@ export interface ListItem {
 export function listLists(database: Database): ListSummary[] {
   return database.getAll(
     `SELECT id, name, mode, (
-       SELECT count(*) FROM list_items JOIN wallpapers ON wallpapers.id = wallpaper_id
+       SELECT count(*) FROM list_items CROSS JOIN wallpapers ON wallpapers.id = wallpaper_id
        WHERE list_id = lists.id AND hidden = 0) AS itemCount
      FROM lists ORDER BY rowid`,
   );

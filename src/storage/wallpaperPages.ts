@@ -29,7 +29,7 @@ interface ScopeSql {
 function getScopeSql(database: Database, scope: WallpaperScope): ScopeSql {
   if ("listId" in scope) {
     return {
-      clauses: `FROM list_items JOIN wallpapers ON wallpapers.id = wallpaper_id
+      clauses: `FROM list_items CROSS JOIN wallpapers ON wallpapers.id = wallpaper_id
                 WHERE list_id = ? AND hidden = 0`,
       params: [scope.listId],
       positionColumn: "list_items.position",

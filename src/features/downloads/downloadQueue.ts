@@ -21,7 +21,7 @@ export interface DownloadQueue {
   cancel(categoryId: string): void;
   /** Null unless this process has queued the category and not finished or cancelled it. */
   getStatus(categoryId: string): DownloadStatus | null;
-  subscribe(listener: StatusListener): Unsubscribe;
+  subscribe: (listener: StatusListener) => Unsubscribe;
   waitUntilIdle(): Promise<void>;
 }
 

@@ -3,9 +3,8 @@ import { createId } from "../../domain/createId";
 import { nameSchema } from "../../domain/fields";
 import { insertCategory, setCategoryName } from "../../storage/categories";
 import { deleteCategoryRows } from "../../storage/sourceDeletion";
-import { listWallpaperIds } from "../../storage/wallpaperPages";
 import type { Runtime } from "../../store/runtime";
-import { deleteWallpapers, releaseResources } from "./deleteWallpapers";
+import { releaseResources } from "./deleteWallpapers";
 
 export function createCategory({ storage }: Runtime, name: string): Category {
   const category: Category = {
@@ -31,9 +30,4 @@ export function isCategoryDeletable({ id, bundled }: Category): boolean {
 export async function deleteCategory(runtime: Runtime, category: Category): Promise<void> {
   if (!isCategoryDeletable(category)) throw new Error(`Category "${category.id}" is built in`);
   await releaseResources(runtime, deleteCategoryRows(runtime.storage.database, category.id));
-}
-
-export async function removeAllWallpapers(runtime: Runtime, categoryId: string): Promise<void> {
-  const wallpaperIds = listWallpaperIds(runtime.storage.database, { categoryId, isHidden: false });
-  await deleteWallpapers(runtime, wallpaperIds);
 }

@@ -1,6 +1,6 @@
 import type { Order } from "../../domain/fields";
 import type { Source } from "../../domain/theme";
-import { listCategories } from "../../storage/categories";
+import { type CategorySummary, listCategories } from "../../storage/categories";
 import type { Database } from "../../storage/database";
 import { listLists } from "../../storage/lists";
 import { listThumbnailUris } from "../../storage/wallpaperPages";
@@ -19,8 +19,10 @@ export interface SourceSummary extends Source {
   thumbnails: (string | number)[];
 }
 
-export function listCategorySources(database: Database): SourceSummary[] {
-  return listCategories(database).map(({ id, name, pro, visibleCount }) => {
+export type ListSource = SourceSummary & { mode: Order };
+
+function toCategorySources(database: Database, categories: CategorySummary[]): SourceSummary[] {
+  return categories.map(({ id, name, pro, visibleCount }) => {
     const uris = listThumbnailUris(database, { categoryId: id, isHidden: false }, THUMBNAIL_COUNT);
     const cover = getCategoryCover(id);
     return {
@@ -35,7 +37,19 @@ export function listCategorySources(database: Database): SourceSummary[] {
   });
 }
 
-export function listListSources(database: Database): SourceSummary[] {
+export function listCategorySources(database: Database): SourceSummary[] {
+  return toCategorySources(database, listCategories(database));
+}
+
+/** The user categories other than `categoryId`. */
+export function listMoveDestinations(database: Database, categoryId: string): SourceSummary[] {
+  const categories = listCategories(database).filter(
+    ({ id, bundled }) => !bundled && id !== categoryId,
+  );
+  return toCategorySources(database, categories);
+}
+
+export function listListSources(database: Database): ListSource[] {
   return listLists(database).map(({ id, name, mode, itemCount }) => ({
     sourceType: "list",
     sourceId: id,

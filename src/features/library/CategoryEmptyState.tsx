@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { LIVE_CATEGORY_ID } from "../../domain/category";
+import { strings } from "../../i18n";
+import type { CategorySummary } from "../../storage/categories";
+import { EmptyState } from "../../ui/EmptyState";
+import { getCategoryCover } from "../downloads/packCatalog";
+
+interface CategoryEmptyStateProps {
+  category: CategorySummary;
+  onBrowse: () => void;
+}
+
+export const ILLUSTRATION_PICTURES = ["dusk", "clear", "night"].map(getCategoryCover);
+
+/** Preselects a user category; for a bundled one the wizard uses its default. */
+export function openAddWizard({ id, bundled }: CategorySummary): void {
+  router.push({ pathname: "/add", params: bundled ? {} : { categoryId: id } });
+}
+
+/** Null for a category that is not downloaded, whose download card says what to do. */
+export function CategoryEmptyState({
+  category,
+  onBrowse,
+}: CategoryEmptyStateProps): ReactElement | null {
+  const text = strings.library;
+  if (category.bundled) {
+    return category.downloadState === "ready" ? (
+      <EmptyState
+        icon="visibility_off"
+        title={text.allHiddenTitle}
+        message={text.allHiddenMessage}
+      />
+    ) : null;
+  }
+  return (
+    <EmptyState
+      pictures={ILLUSTRATION_PICTURES}
+      title={text.emptyTitle}
+      message={category.id === LIVE_CATEGORY_ID ? text.emptyLiveMessage : text.emptyMessage}
+      action={{ label: text.addWallpapers, icon: "add", onPress: () => openAddWizard(category) }}
+      secondaryAction={{ label: text.browseCollection, onPress: onBrowse }}
+    />
+  );
+}
