@@ -1,0 +1,51 @@
+import type { PermissionName, Permissions, PermissionStatus } from "../../src/services/phone";
+
+export interface FakePermissions {
+  service: Permissions;
+  state: {
+    statuses: Record<PermissionName, PermissionStatus>;
+    /** The user's answer to each system dialog. */
+    answer: PermissionStatus;
+    requestedNames: PermissionName[];
+    openedSettingsPages: (PermissionName | "appInfo")[];
+  };
+  isGranted(name: PermissionName): boolean;
+  /** Revokes everything, as an install does. */
+  reset(): void;
+}
+
+const INSTALL_STATUSES: Record<PermissionName, PermissionStatus> = {
+  location: "denied",
+  media: "denied",
+  accessibility: "denied",
+  notifications: "denied",
+  battery: "denied",
+};
+
+export function createFakePermissions(): FakePermissions {
+  const state: FakePermissions["state"] = {
+    statuses: { ...INSTALL_STATUSES },
+    answer: "granted",
+    requestedNames: [],
+    openedSettingsPages: [],
+  };
+
+  return {
+    service: {
+      getStatus: async (name) => state.statuses[name],
+      async request(name) {
+        state.requestedNames.push(name);
+        if (state.statuses[name] === "denied") state.statuses[name] = state.answer;
+        return state.statuses[name];
+      },
+      async openSettings(page) {
+        state.openedSettingsPages.push(page);
+      },
+    },
+    state,
+    isGranted: (name) => state.statuses[name] === "granted",
+    reset() {
+      state.statuses = { ...INSTALL_STATUSES };
+    },
+  };
+}
