@@ -13,6 +13,8 @@ export interface Format {
   formatTimeOfDay: (timeOfDay: string) => string;
   /** "Today", "Tomorrow", "Yesterday", a weekday within the week, else a date. */
   formatDay: (timeMs: number) => string;
+  /** An abbreviated weekday within the week, else a date. */
+  formatShortDay: (timeMs: number) => string;
   /** The time alone if it is today. */
   formatDayAndTime: (timeMs: number) => string;
   formatTemperature: (tempC: number) => string;
@@ -40,15 +42,20 @@ export function createFormat(
     return formatClock(date.getHours(), date.getMinutes());
   }
 
+  function formatDate(timeMs: number, weekday: "long" | "short"): string {
+    const isWithinWeek = Math.abs(differenceInCalendarDays(timeMs, getNowMs())) < 7;
+    return new Date(timeMs).toLocaleDateString(
+      locale.languageTag,
+      isWithinWeek ? { weekday } : { day: "numeric", month: "short" },
+    );
+  }
+
   function formatDay(timeMs: number): string {
     const dayOffset = differenceInCalendarDays(timeMs, getNowMs());
     if (dayOffset === 0) return strings.format.today;
     if (dayOffset === 1) return strings.format.tomorrow;
     if (dayOffset === -1) return strings.format.yesterday;
-    return new Date(timeMs).toLocaleDateString(
-      locale.languageTag,
-      Math.abs(dayOffset) < 7 ? { weekday: "long" } : { day: "numeric", month: "short" },
-    );
+    return formatDate(timeMs, "long");
   }
 
   return {
@@ -56,6 +63,7 @@ export function createFormat(
     unit,
     formatTime,
     formatDay,
+    formatShortDay: (timeMs) => formatDate(timeMs, "short"),
     formatTimeOfDay(timeOfDay) {
       const minuteOfDay = parseTimeOfDay(timeOfDay);
       return formatClock(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
@@ -63,7 +71,7 @@ export function createFormat(
     formatDayAndTime: (timeMs) =>
       differenceInCalendarDays(timeMs, getNowMs()) === 0
         ? formatTime(timeMs)
-        : `${formatDay(timeMs)} ${formatTime(timeMs)}`,
+        : `${formatDate(timeMs, "short")} ${formatTime(timeMs)}`,
     formatTemperature: (tempC) => `${Math.round(unit === "C" ? tempC : tempC * 1.8 + 32)} °${unit}`,
     formatByteSize: (byteSize) =>
       byteSize < 1e6

@@ -4,6 +4,12 @@ CREATE TABLE engine_state (
   state TEXT NOT NULL
 );
 
+-- The settings from before a restore, kept until that restore commits.
+CREATE TABLE settings_rollback (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  settings TEXT NOT NULL
+);
+
 CREATE TABLE change_log (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
   at TEXT NOT NULL,
