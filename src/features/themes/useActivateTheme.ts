@@ -1,0 +1,42 @@
+import { useState } from "react";
+
+import { UserError } from "../../domain/errors";
+import type { Theme } from "../../domain/theme";
+import { strings } from "../../i18n";
+import { saveTheme } from "../../storage/themes";
+import { useRuntime } from "../../store/StoreProvider";
+import { playHaptic } from "../../ui/haptics";
+import { useAction } from "../../ui/useAction";
+import { useAnnounceActivation } from "./useAnnounceActivation";
+import { useTemplateSetup } from "./useTemplateSetup";
+import { useThemeGates } from "./useThemeGates";
+
+interface ThemeActivation {
+  activateTheme: (theme: Theme) => void;
+  /** The theme whose activation is under way, its questions included. */
+  activatingThemeId: string | null;
+}
+
+/** The whole activation flow. A cancel at any step leaves the stored themes as they were. */
+export function useActivateTheme(): ThemeActivation {
+  const { engine, storage } = useRuntime();
+  const { requireProAccess, requirePhoneAccess } = useThemeGates();
+  const { personalizeTemplate } = useTemplateSetup();
+  const announceActivation = useAnnounceActivation();
+  const [themeId, setThemeId] = useState<string | null>(null);
+
+  const { run, isRunning } = useAction(async (storedTheme: Theme) => {
+    setThemeId(storedTheme.id);
+    if (storedTheme.rules.length === 0) throw new UserError(strings.themes.activation.needsRule);
+    if (!(await requireProAccess(storedTheme))) return;
+    const theme = await personalizeTemplate(storedTheme);
+    if (!theme || !(await requirePhoneAccess(theme))) return;
+
+    if (theme !== storedTheme) saveTheme(storage.database, theme);
+    const result = await engine.activateTheme(theme.id);
+    playHaptic("confirm");
+    await announceActivation(theme, result);
+  }, strings.themes.activation.failed);
+
+  return { activateTheme: run, activatingThemeId: isRunning ? themeId : null };
+}
