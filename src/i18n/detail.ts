@@ -2,8 +2,6 @@ export const detail = {
   kinds: { static: "Still image", live: "Live wallpaper", video: "Video" },
   origins: { bundled: "Bundled", user: "Added by you", edited: "Edited copy" },
   fromDirectory: "From a folder",
-  shownOn: { home: "On your home screen", lock: "On your lock screen", both: "On both screens" },
-  inUse: "Your current wallpaper",
   pro: "Pro",
   hidden: "Hidden",
   previous: "Previous wallpaper",
@@ -36,6 +34,7 @@ export const detail = {
   goneMessage: "It's no longer in your library.",
   missingTitle: "Can't open this file",
   missingMessage: "It was moved, deleted or damaged. Themes skip it until it's back.",
+  notDownloadedMessage: "Download its category in the Library to get it back.",
   uninstalledTitle: "Not installed",
   uninstalledMessage: "Install this live wallpaper's app again to use it. Themes skip it for now.",
 

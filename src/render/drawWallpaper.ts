@@ -12,10 +12,16 @@ export const MATTE_COLOR = "#FFFFFF";
 
 /** One step of `blur` is a sigma of 1 on a canvas of this width. */
 const BLUR_REFERENCE_WIDTH = 400;
-const MAX_VIGNETTE_OPACITY = 0.9;
-/** Relative to the distance from the center to a corner. */
-const VIGNETTE_INNER_RADIUS = 0.3;
-const VIGNETTE_STOPS = [0, 0.25, 0.5, 0.75, 1];
+
+/** Black that fades in from 30% of the way to a corner, and is 90% opaque there at strength 1. */
+const VIGNETTE_SHADER = `
+  uniform float2 size;
+  uniform float strength;
+
+  half4 main(float2 position) {
+    float cornerShare = length(position / size - 0.5) * sqrt(2.0);
+    return half4(0, 0, 0, 0.9 * strength * smoothstep(0.3, 1.0, cornerShare));
+  }`;
 
 export interface WallpaperDrawing {
   image: SkImage;
@@ -81,37 +87,12 @@ function beginFilterLayer(
   });
 }
 
-function drawVignette(
-  { Skia, TileMode }: Graphics,
-  canvas: SkCanvas,
-  size: Size,
-  strength: number,
-): void {
-  const colors = VIGNETTE_STOPS.map((stop) =>
-    Float32Array.of(0, 0, 0, strength * MAX_VIGNETTE_OPACITY * stop * stop * (3 - 2 * stop)),
-  );
-  const positions = VIGNETTE_STOPS.map(
-    (stop) => VIGNETTE_INNER_RADIUS + stop * (1 - VIGNETTE_INNER_RADIUS),
-  );
-
+function drawVignette({ Skia }: Graphics, canvas: SkCanvas, size: Size, strength: number): void {
+  const effect = Skia.RuntimeEffect.Make(VIGNETTE_SHADER);
+  if (!effect) throw new Error("Cannot compile VIGNETTE_SHADER");
   runWithDisposal((track) => {
-    // The circle through the corners of the unit square, stretched to the canvas.
-    const matrix = track(Skia.Matrix());
-    matrix.scale(size.width, size.height);
-    const center = { x: 0.5, y: 0.5 };
     const paint = track(Skia.Paint());
-    paint.setShader(
-      track(
-        Skia.Shader.MakeRadialGradient(
-          center,
-          Math.SQRT1_2,
-          colors,
-          positions,
-          TileMode.Clamp,
-          matrix,
-        ),
-      ),
-    );
-    canvas.drawRect({ x: 0, y: 0, width: size.width, height: size.height }, paint);
+    paint.setShader(track(track(effect).makeShader([size.width, size.height, strength])));
+    canvas.drawRect({ x: 0, y: 0, ...size }, paint);
   });
 }

@@ -1,5 +1,6 @@
 import { createId } from "../../domain/createId";
 import { UserError } from "../../domain/errors";
+import { toIsoString } from "../../domain/time";
 import { createWallpaper, type Wallpaper } from "../../domain/wallpaper";
 import { strings } from "../../i18n";
 import type { InstalledLiveWallpaper } from "../../services/wallpapers";
@@ -8,13 +9,16 @@ import { getAppDirectories } from "../../storage/paths";
 import { insertWallpapers } from "../../storage/wallpapers";
 import type { Runtime } from "../../store/runtime";
 import { assertLibraryHasRoom } from "../library/libraryLimit";
+import { withMediaJournal } from "../media/mediaJournal";
 
 /** Adds an installed live wallpaper to the library. Throws a UserError if it is already there. */
 export async function saveLiveWallpaper(
-  { services: { clock, files }, storage: { database } }: Runtime,
+  runtime: Runtime,
   { component, name, thumbnailUri }: InstalledLiveWallpaper,
   categoryId: string,
 ): Promise<Wallpaper> {
+  const { clock, files } = runtime.services;
+  const { database } = runtime.storage;
   const categoryName = findLiveWallpaperCategories(database)[component];
   if (categoryName !== undefined) {
     throw new UserError(strings.live.picker.alreadyAdded(name, categoryName));
@@ -22,9 +26,8 @@ export async function saveLiveWallpaper(
   assertLibraryHasRoom(database);
 
   const id = createId();
-  const thumbUri = thumbnailUri ? `${getAppDirectories(files).media}${id}.png` : "";
-  // The listed thumbnail is in the cache directory, which the system may clear.
-  if (thumbnailUri) await files.copy(thumbnailUri, thumbUri);
+  const fileName = `${id}.png`;
+  const thumbUri = thumbnailUri ? getAppDirectories(files).media + fileName : "";
   const wallpaper = createWallpaper({
     id,
     kind: "live",
@@ -36,8 +39,12 @@ export async function saveLiveWallpaper(
     thumbUri,
     width: 0,
     height: 0,
-    createdAt: new Date(clock.now()).toISOString(),
+    createdAt: toIsoString(clock.now()),
   });
-  insertWallpapers(database, [wallpaper]);
+  await withMediaJournal(runtime, [fileName], async () => {
+    // The listed thumbnail is in the cache directory, which the system may clear.
+    if (thumbnailUri) await files.copy(thumbnailUri, thumbUri);
+    insertWallpapers(database, [wallpaper]);
+  });
   return wallpaper;
 }

@@ -1,5 +1,6 @@
 import { createId } from "../../domain/createId";
 import { UserError } from "../../domain/errors";
+import { toIsoString } from "../../domain/time";
 import { createWallpaper, videoClipSchema, type Wallpaper } from "../../domain/wallpaper";
 import { strings } from "../../i18n";
 import { isStorageFullError } from "../../services/files";
@@ -10,6 +11,7 @@ import { insertVideoClip } from "../../storage/videoClips";
 import { insertWallpapers } from "../../storage/wallpapers";
 import type { Runtime } from "../../store/runtime";
 import { assertLibraryHasRoom } from "../library/libraryLimit";
+import { withMediaJournal } from "../media/mediaJournal";
 import type { ClipSettings } from "./clipSettings";
 
 const THUMBNAIL_MAX_HEIGHT = 1280;
@@ -22,30 +24,17 @@ export interface NewVideoWallpaper {
 
 type ClipFiles = Pick<Wallpaper, "uri" | "thumbUri">;
 
-/** Writes the cut and its thumbnail. On failure or abort it rejects and leaves neither file. */
+/** Writes the cut and its thumbnail. Call it inside `withMediaJournal`, which cleans up. */
 export async function writeClipFiles(
-  { files, videoEditor }: Pick<Services, "files" | "videoEditor">,
+  { videoEditor }: Pick<Services, "videoEditor">,
   sourceUri: string,
   { startMs, endMs, muted }: ClipSettings,
   { uri, thumbUri }: ClipFiles,
   onProgress: (fraction: number) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  // If the process dies meanwhile, its next start empties this directory.
-  const workDirectory = `${getAppDirectories(files).temporary}${createId()}/`;
-  const outputUri = `${workDirectory}clip.mp4`;
-  const frameUri = `${workDirectory}frame.jpg`;
-  try {
-    await videoEditor.saveFrame(sourceUri, startMs, THUMBNAIL_MAX_HEIGHT, frameUri);
-    await videoEditor.trim({ sourceUri, outputUri, startMs, endMs, muted }, onProgress, signal);
-    await files.move(frameUri, thumbUri);
-    await files.move(outputUri, uri);
-  } catch (cause) {
-    await files.remove(thumbUri);
-    throw cause;
-  } finally {
-    await files.remove(workDirectory);
-  }
+  await videoEditor.saveFrame(sourceUri, startMs, THUMBNAIL_MAX_HEIGHT, thumbUri);
+  await videoEditor.trim({ sourceUri, outputUri: uri, startMs, endMs, muted }, onProgress, signal);
 }
 
 function createVideoWallpaper(
@@ -65,17 +54,21 @@ function createVideoWallpaper(
     width: video.width,
     height: video.height,
     original: { assetId: video.assetId, name: video.name, byteSize: video.byteSize },
-    createdAt: new Date(clock.now()).toISOString(),
+    createdAt: toIsoString(clock.now()),
   });
 }
 
 /** Cuts the video and adds it to the library. Returns null if `signal` aborts the cut. */
 export async function saveVideoWallpaper(
-  { services, storage: { database } }: Runtime,
+  runtime: Runtime,
   newWallpaper: NewVideoWallpaper,
   onProgress: (fraction: number) => void,
   signal: AbortSignal,
 ): Promise<Wallpaper | null> {
+  const {
+    services,
+    storage: { database },
+  } = runtime;
   const { video, settings } = newWallpaper;
   assertLibraryHasRoom(database);
   const wallpaper = createVideoWallpaper(services, newWallpaper);
@@ -86,13 +79,14 @@ export async function saveVideoWallpaper(
   });
 
   try {
-    await writeClipFiles(services, video.uri, settings, wallpaper, onProgress, signal);
-    database.transact([], () => {
-      insertWallpapers(database, [wallpaper]);
-      insertVideoClip(database, clip);
+    await withMediaJournal(runtime, [`${wallpaper.id}.mp4`, `${wallpaper.id}.jpg`], async () => {
+      await writeClipFiles(services, video.uri, settings, wallpaper, onProgress, signal);
+      database.transact([], () => {
+        insertWallpapers(database, [wallpaper]);
+        insertVideoClip(database, clip);
+      });
     });
   } catch (cause) {
-    await Promise.all([wallpaper.uri, wallpaper.thumbUri].map((uri) => services.files.remove(uri)));
     if (signal.aborted) return null;
     const message = isStorageFullError(cause)
       ? strings.video.storageFull

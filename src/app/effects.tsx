@@ -1,0 +1,1 @@
+export { GlobalEffectsScreen as default } from "../features/effects/GlobalEffectsScreen";

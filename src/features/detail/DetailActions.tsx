@@ -1,0 +1,111 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { strings } from "../../i18n";
+import { common } from "../../i18n/common";
+import { setWallpapersHidden } from "../../storage/wallpapers";
+import { useRuntime } from "../../store/StoreProvider";
+import { Button } from "../../ui/Button";
+import { IconButton, type IconButtonProps } from "../../ui/IconButton";
+import { spacing } from "../../ui/tokens";
+import { useAction } from "../../ui/useAction";
+import { useDeleteWallpapers } from "../library/useDeleteWallpapers";
+import { useRequireProFor } from "../lists/useRequireProFor";
+import { useAddToList } from "../lists/useAddToList";
+import type { WallpaperDetail } from "./queries";
+import { useSetNow } from "./useSetNow";
+
+const text = strings.detail;
+
+interface DetailActionsProps {
+  detail: WallpaperDetail;
+  isUsable: boolean;
+  isPlaying: boolean;
+  onPlayingChange: (isPlaying: boolean) => void;
+  onDeleted: () => void;
+}
+
+function CaptionedButton(props: IconButtonProps): ReactElement {
+  return (
+    <IconButton variant="round" caption={props.label} style={styles.secondaryButton} {...props} />
+  );
+}
+
+export function DetailActions({
+  detail: { wallpaper, isLocked },
+  isUsable,
+  isPlaying,
+  onPlayingChange,
+  onDeleted,
+}: DetailActionsProps): ReactElement {
+  const { database } = useRuntime().storage;
+  const requireProFor = useRequireProFor();
+  const deleteWallpapers = useDeleteWallpapers();
+  const setNow = useSetNow();
+  const listAddition = useAction(useAddToList(), text.addToListFailed);
+  const editing = useAction(async () => {
+    if (await requireProFor([wallpaper.id]))
+      router.push(`/edit/${encodeURIComponent(wallpaper.id)}`);
+  }, text.editFailed);
+  const deletion = useAction(async () => {
+    if (await deleteWallpapers([wallpaper.id])) onDeleted();
+  }, text.deleteFailed);
+  const unhiding = useAction(
+    async () => setWallpapersHidden(database, [wallpaper.id], false),
+    text.unhideFailed,
+  );
+
+  return (
+    <View style={styles.actions}>
+      {wallpaper.kind === "static" && (
+        <CaptionedButton
+          icon="tune"
+          label={common.edit}
+          isDisabled={!isUsable}
+          onPress={editing.run}
+        />
+      )}
+      {wallpaper.kind === "video" && (
+        <CaptionedButton
+          icon={isPlaying ? "pause" : "play_arrow"}
+          label={isPlaying ? strings.video.pause : strings.video.play}
+          isDisabled={!isUsable}
+          onPress={() => onPlayingChange(!isPlaying)}
+        />
+      )}
+      <CaptionedButton
+        icon="playlist_add"
+        label={text.addToList}
+        onPress={() => listAddition.run([wallpaper.id])}
+      />
+      {wallpaper.hidden ? (
+        <CaptionedButton icon="visibility" label={text.unhide} onPress={unhiding.run} />
+      ) : (
+        <CaptionedButton icon="delete" label={common.delete} onPress={deletion.run} />
+      )}
+      <Button
+        label={text.setNow}
+        icon={isLocked ? "lock" : undefined}
+        isDisabled={!isUsable}
+        isLoading={setNow.isRunning}
+        onPress={() => setNow.run(wallpaper)}
+        style={styles.primaryButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    justifyContent: "space-around",
+    columnGap: spacing.xs,
+    rowGap: spacing.md,
+  },
+  secondaryButton: { minWidth: 58 },
+  // A basis keeps the button on its line when the spinner or the lock appears.
+  primaryButton: { flexGrow: 1, flexBasis: 130, marginLeft: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { strings } from "../../i18n";
+import { useEngineStatusQuery } from "../../store/queries";
+import { Tag } from "../../ui/Tag";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/tokens";
+import { getCurrentLabel } from "../library/wallpaperLabels";
+import { describeClip } from "../video/formatClip";
+import type { WallpaperDetail } from "./queries";
+
+const text = strings.detail;
+
+/** The title, type and source of a wallpaper, under tags for its status. */
+export function DetailCaption({ detail }: { detail: WallpaperDetail }): ReactElement {
+  const { wallpaper, categoryName, clip, isLocked } = detail;
+  const { data: status } = useEngineStatusQuery();
+  const currentLabel = getCurrentLabel(wallpaper.id, status);
+  const origin = wallpaper.watchedDirectoryId ? text.fromDirectory : text.origins[wallpaper.origin];
+
+  return (
+    <View aria-live="polite" style={styles.caption}>
+      {(currentLabel || isLocked || wallpaper.hidden) && (
+        <View style={styles.tags}>
+          {currentLabel && <Tag icon="check" label={currentLabel} />}
+          {isLocked && <Tag icon="lock" label={text.pro} />}
+          {wallpaper.hidden && <Tag icon="visibility_off" label={text.hidden} />}
+        </View>
+      )}
+      <Text role="heading" variant="headline" numberOfLines={2}>
+        {wallpaper.title}
+      </Text>
+      <Text variant="bodySmall" color="secondary">
+        {[text.kinds[wallpaper.kind], origin, categoryName].join(" · ")}
+      </Text>
+      {clip && (
+        <Text variant="bodySmall" color="secondary">
+          {describeClip(clip)}
+        </Text>
+      )}
+      {wallpaper.kind !== "static" && (
+        <Text variant="caption" color="secondary">
+          {text.pickerNote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { gap: 2, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,132 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { Wallpaper } from "../../domain/wallpaper";
+import { strings } from "../../i18n";
+import { EmptyState } from "../../ui/EmptyState";
+import { navigateBack } from "../../ui/navigateBack";
+import { Thumbnail } from "../../ui/Thumbnail";
+import { radius } from "../../ui/tokens";
+import { HelpButton } from "../help/HelpButton";
+import { DetailActions } from "./DetailActions";
+import { DetailCaption } from "./DetailCaption";
+import { NeighborPager } from "./NeighborPager";
+import { PictureScreen } from "./PictureScreen";
+import { useWallpaperDetailQuery, type WallpaperDetail } from "./queries";
+import { WallpaperFallback } from "./WallpaperFallback";
+import { WallpaperPicture } from "./WallpaperPicture";
+
+const text = strings.detail;
+
+interface DetailScreenProps {
+  initialWallpaperId: string;
+  listId: string | null;
+}
+
+function UnusableNotice({ wallpaper }: { wallpaper: Wallpaper }): ReactElement {
+  if (wallpaper.kind === "live") {
+    return (
+      <EmptyState
+        icon="extension_off"
+        title={text.uninstalledTitle}
+        message={text.uninstalledMessage}
+      />
+    );
+  }
+  if (wallpaper.missing && wallpaper.origin === "bundled") {
+    return (
+      <EmptyState
+        icon="cloud_download"
+        title={strings.library.notDownloaded}
+        message={text.notDownloadedMessage}
+      />
+    );
+  }
+  return <EmptyState icon="broken_image" title={text.missingTitle} message={text.missingMessage} />;
+}
+
+export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps): ReactElement {
+  const [wallpaperId, setWallpaperId] = useState(initialWallpaperId);
+  const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
+  const [undecodableIds, setUndecodableIds] = useState<readonly string[]>([]);
+  const query = useWallpaperDetailQuery({ wallpaperId, listId });
+  // A deleted wallpaper stays on screen until its neighbor has loaded.
+  const [detail, setDetail] = useState<WallpaperDetail | null>(null);
+  if (query.data && query.data !== detail) setDetail(query.data);
+  if (!detail) return <WallpaperFallback query={query} />;
+
+  const { wallpaper, previous, next } = detail;
+  const isUsable = detail.isAvailable && !undecodableIds.includes(wallpaper.id);
+
+  function showNeighbor(): void {
+    const neighbor = next ?? previous;
+    if (neighbor) setWallpaperId(neighbor.id);
+    else navigateBack();
+  }
+
+  function renderPage(page: Wallpaper): ReactElement {
+    const isCurrent = page.id === wallpaper.id;
+    if (isCurrent && !isUsable) {
+      return (
+        <View style={styles.centered}>
+          <UnusableNotice wallpaper={page} />
+        </View>
+      );
+    }
+    return (
+      <>
+        <WallpaperPicture
+          wallpaper={page}
+          isPlaying={isCurrent && isPlaying}
+          onError={() => setUndecodableIds((ids) => [...ids, page.id])}
+        />
+        {page.kind === "live" && (
+          <View style={[styles.centered, styles.liveFrame]}>
+            <Thumbnail
+              source={page.thumbUri}
+              width={200}
+              height={250}
+              borderRadius={radius.sheet}
+              placeholderIcon="animation"
+              style={styles.liveThumbnail}
+            />
+          </View>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <PictureScreen
+      actions={<HelpButton topic="detail" />}
+      background={
+        <NeighborPager
+          wallpaper={wallpaper}
+          previous={previous}
+          next={next}
+          onSelect={setWallpaperId}
+          renderPage={renderPage}
+        />
+      }
+      bottom={
+        <>
+          <DetailCaption detail={detail} />
+          <DetailActions
+            detail={detail}
+            isUsable={isUsable}
+            isPlaying={isPlaying}
+            onPlayingChange={setIsPlaying}
+            onDeleted={showNeighbor}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { flex: 1, justifyContent: "center", paddingBottom: 140 },
+  liveFrame: { alignItems: "center" },
+  liveThumbnail: { borderRadius: radius.sheet, boxShadow: "0 12px 40px rgba(0, 0, 0, 0.4)" },
+});
