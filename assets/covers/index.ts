@@ -21,3 +21,13 @@ export const coverAssets: Record<string, number> = {
   abstract: require("./abstract.webp"),
   "true-black": require("./true-black.webp"),
 };
+
+/** A full-screen picture of each Pro category, as Metro asset IDs by category ID. */
+export const proPreviewAssets: Record<string, number> = {
+  christmas: require("../starter/christmas.webp"),
+  birthday: require("../starter/birthday.webp"),
+  "new-year": require("../starter/new-year.webp"),
+  halloween: require("../starter/halloween.webp"),
+  space: require("./space.preview.webp"),
+  abstract: require("./abstract.preview.webp"),
+};
