@@ -5,7 +5,8 @@ import { EmptyState } from "./EmptyState";
 interface ErrorStateProps {
   title?: string;
   message?: string;
-  onRetry?: () => void;
+  /** Its result is ignored, so a query's `refetch` fits. */
+  onRetry?: () => unknown;
 }
 
 export function ErrorState({

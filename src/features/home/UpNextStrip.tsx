@@ -1,0 +1,66 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DAY_MS } from "../../domain/time";
+import type { Wallpaper } from "../../domain/wallpaper";
+import type { UpcomingChange } from "../../engine/types";
+import { strings } from "../../i18n";
+import { useRuntime } from "../../store/StoreProvider";
+import { ThumbnailStrip, type ThumbnailStripItem } from "../../ui/ThumbnailStrip";
+import { spacing } from "../../ui/tokens";
+import { useFormat } from "../format/useFormat";
+import { useRuleDescriptions } from "../rules/useRuleDescriptions";
+import { useUpcomingChangesQuery } from "./queries";
+
+const text = strings.home;
+const CURRENT_KEY = "current";
+
+function createItem(key: string, label: string, wallpaper: Wallpaper): ThumbnailStripItem {
+  const accessibilityLabel = text.upcomingItem(label, wallpaper.title);
+  return { key, label, accessibilityLabel, source: wallpaper.thumbUri };
+}
+
+export function UpNextStrip({
+  currentWallpaper,
+}: {
+  currentWallpaper: Wallpaper | null;
+}): ReactElement {
+  const { clock } = useRuntime().services;
+  const { formatTime, formatShortDay } = useFormat();
+  const { describeRule } = useRuleDescriptions();
+  const { data: changes = [] } = useUpcomingChangesQuery();
+
+  function getLabel({ atMs, cause, rule }: UpcomingChange): string {
+    if (atMs === null) {
+      if (cause === "rule") return describeRule(rule);
+      return cause === "shake" ? text.onShake : text.onUnlock;
+    }
+    // A change at midnight belongs to a day, and a time more than a day ahead would be ambiguous.
+    const startsDay = differenceInCalendarDays(atMs, atMs - 1) > 0 && cause === "rule";
+    return startsDay || atMs - clock.now() >= DAY_MS ? formatShortDay(atMs) : formatTime(atMs);
+  }
+
+  const items = [
+    ...(currentWallpaper ? [createItem(CURRENT_KEY, text.now, currentWallpaper)] : []),
+    ...changes.map((change, index) =>
+      createItem(String(index), getLabel(change), change.wallpaper),
+    ),
+  ];
+  return (
+    <View aria-label={text.upNext} style={styles.strip}>
+      <ThumbnailStrip
+        items={items}
+        selectedKey={CURRENT_KEY}
+        itemWidth={50}
+        itemHeight={70}
+        contentStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1 },
+  content: { paddingTop: 0, paddingBottom: spacing.md },
+});
