@@ -10,7 +10,7 @@ import { createFakeHardware, type FakeHardware } from "./hardware";
 import { createFakeImageDecoder, type FakeImageDecoder } from "./imageDecoder";
 import { createFakeKeyValueStore, type FakeKeyValueStore } from "./keyValueStore";
 import { createFakeLiveWallpapers, type FakeLiveWallpapers } from "./liveWallpapers";
-import { createFakePermissions, type FakePermissions } from "./permissions";
+import { createFakePermissions, type FakePermissions, type PermissionPrompt } from "./permissions";
 import { createFakePickers, type FakePickers, type PickerPrompt } from "./pickers";
 import type { SystemServices } from "./processScope";
 import { createFakeSharedStorage, type FakeSharedStorage } from "./sharedStorage";
@@ -24,7 +24,8 @@ export interface FakeServiceOptions {
   screenSize: Size;
   disk?: DiskOptions;
   manufacturer?: string;
-  promptUser?: PickerPrompt;
+  promptPermission?: PermissionPrompt;
+  promptPicker?: PickerPrompt;
   /** Seeds SQLite's `random()`. */
   randomSeed?: number;
 }
@@ -55,7 +56,7 @@ export function createFakeServices(
 ): { fakes: Fakes; hardware: FakeHardware; services: SystemServices } {
   const isOnline = (): boolean => context.device.isOnline;
   const clock = createFakeClock(context, isAwake);
-  const permissions = createFakePermissions();
+  const permissions = createFakePermissions(options.promptPermission);
   const disk = createFakeDisk(context, options.disk);
   const sharedStorage = createFakeSharedStorage(context, disk, permissions);
   const files = createFakeFileSystem(context, disk, sharedStorage.canRead);
@@ -74,7 +75,7 @@ export function createFakeServices(
     keyValueStore: createFakeKeyValueStore(),
     live: createFakeLiveWallpapers(context, { files, permissions, wallpaper, resumeApp }),
     permissions,
-    pickers: createFakePickers(disk, sharedStorage, options.promptUser),
+    pickers: createFakePickers(disk, sharedStorage, options.promptPicker),
     sharedStorage,
     sql: createFakeSql(context.platform.sqlJs, options.randomSeed ?? 1),
     system,

@@ -4,7 +4,7 @@ export interface FakePermissions {
   service: Permissions;
   state: {
     statuses: Record<PermissionName, PermissionStatus>;
-    /** The user's answer to each system dialog. */
+    /** The user's answer to each system dialog, unless a prompt asks for it. */
     answer: PermissionStatus;
     requestedNames: PermissionName[];
     openedSettingsPages: (PermissionName | "appInfo")[];
@@ -22,7 +22,9 @@ const INSTALL_STATUSES: Record<PermissionName, PermissionStatus> = {
   battery: "denied",
 };
 
-export function createFakePermissions(): FakePermissions {
+export type PermissionPrompt = (name: PermissionName) => Promise<PermissionStatus>;
+
+export function createFakePermissions(promptPermission?: PermissionPrompt): FakePermissions {
   const state: FakePermissions["state"] = {
     statuses: { ...INSTALL_STATUSES },
     answer: "granted",
@@ -35,7 +37,9 @@ export function createFakePermissions(): FakePermissions {
       getStatus: async (name) => state.statuses[name],
       async request(name) {
         state.requestedNames.push(name);
-        if (state.statuses[name] === "denied") state.statuses[name] = state.answer;
+        if (state.statuses[name] === "denied") {
+          state.statuses[name] = (await promptPermission?.(name)) ?? state.answer;
+        }
         return state.statuses[name];
       },
       async openSettings(page) {

@@ -33,7 +33,7 @@ export interface FakePickers {
 export function createFakePickers(
   disk: FakeDisk,
   sharedStorage: FakeSharedStorage,
-  promptUser: PickerPrompt = async () => null,
+  promptPicker: PickerPrompt = async () => null,
 ): FakePickers {
   const queues: { [Kind in PickerKind]: PickerAnswers[Kind][] } = {
     photos: [],
@@ -47,7 +47,7 @@ export function createFakePickers(
   async function takeAnswer<Kind extends PickerKind>(
     kind: Kind,
   ): Promise<PickerAnswers[Kind] | null> {
-    return queues[kind].shift() ?? promptUser(kind);
+    return queues[kind].shift() ?? promptPicker(kind);
   }
 
   function readBytes(uri: string): Uint8Array {

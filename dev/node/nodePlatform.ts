@@ -1,7 +1,9 @@
 import { createHash } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 
-import * as headlessSkia from "@shopify/react-native-skia/lib/commonjs/headless";
+// The two halves of Skia's headless entry, which itself loads native code under jest-expo.
+import * as skiaEnums from "@shopify/react-native-skia/lib/commonjs/skia/types";
+import { JsiSkApi } from "@shopify/react-native-skia/lib/commonjs/skia/web";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb";
 import initializeSqlJs from "sql.js";
 
@@ -14,8 +16,8 @@ import { sharpCodec } from "./sharpCodec";
 export async function loadNodePlatform(): Promise<FakePlatform> {
   const [sqlJs] = await Promise.all([initializeSqlJs(), LoadSkiaWeb()]);
   return {
-    // The headless entry has its own copy of Skia's type declarations.
-    graphics: { ...headlessSkia, ...headlessSkia.getSkiaExports() } as unknown as Graphics,
+    // The CommonJS build has its own copy of Skia's type declarations.
+    graphics: { ...skiaEnums, Skia: JsiSkApi(CanvasKit) } as unknown as Graphics,
     imageCodec: sharpCodec,
     sqlJs,
     getMd5: (bytes) => createHash("md5").update(bytes).digest("hex"),
