@@ -60,7 +60,8 @@ export const permissions = {
     battery: {
       title: "Your phone is delaying changes",
       action: "Fix",
-      message: "Its battery saver woke Wallvane late. Let it run unrestricted to stay on time.",
+      message:
+        "Its battery saver woke Wallvane late. Let it run unrestricted, and this notice clears once changes are on time again.",
     },
     triggerService: {
       title: "Android stopped the triggers",

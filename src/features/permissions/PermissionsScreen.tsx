@@ -7,6 +7,7 @@ import { LoadingState } from "../../ui/LoadingState";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
 import { useAction } from "../../ui/useAction";
+import { HelpButton } from "../help/HelpButton";
 import { BatteryGuide } from "./BatteryGuide";
 import { PermissionRow } from "./PermissionRow";
 import { usePermissionStatusesQuery } from "./queries";
@@ -17,7 +18,11 @@ export function PermissionsScreen(): ReactElement {
   const retry = useAction(refetch, text.requestFailed);
 
   return (
-    <Screen title={text.title} subtitle={text.subtitle}>
+    <Screen
+      title={text.title}
+      subtitle={text.subtitle}
+      actions={<HelpButton topic="permissions" />}
+    >
       {!statuses && (isError ? <ErrorState onRetry={retry.run} /> : <LoadingState />)}
       {statuses && (
         <>

@@ -9,6 +9,7 @@ import { usePalette } from "../../ui/palette";
 import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
+import { HelpButton } from "../help/HelpButton";
 import { usePermissionStatusesQuery } from "../permissions/queries";
 import { useRestorePurchase } from "../pro/useRestorePurchase";
 import { ProCard } from "./ProCard";
@@ -25,7 +26,7 @@ export function SettingsScreen(): ReactElement {
   const grantedCount = statuses.filter((status) => status === "granted").length;
 
   return (
-    <Screen title={text.title}>
+    <Screen title={text.title} actions={<HelpButton topic="settings" />}>
       <ProCard />
       <WeatherSettings />
       <Section title={text.wallpapersSection}>
