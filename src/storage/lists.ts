@@ -97,7 +97,7 @@ export function moveListItem(
   if (!item || !target) return;
   database.transact(["lists"], () =>
     database.run(
-      `UPDATE list_items SET position = iif(position = ?2, ?3, position + sign(?2 - ?3))
+      `UPDATE list_items SET position = iif(position = ?2, ?3, position + iif(?2 < ?3, -1, 1))
        WHERE list_id = ?1 AND position BETWEEN min(?2, ?3) AND max(?2, ?3)`,
       [listId, item.position, target.position],
     ),

@@ -5,7 +5,7 @@ import { getCategory, setDownloadState } from "../../storage/categories";
 import { hasMissingPackWallpapers } from "../../storage/packWallpapers";
 import type { Runtime } from "../../store/runtime";
 import { classifyDownloadFailure, type DownloadFailure } from "./downloadFailure";
-import { installCategory, uninstallCategory } from "./installation";
+import { discardDownload, installCategory } from "./installation";
 
 export type DownloadStatus =
   | { phase: "queued" }
@@ -52,9 +52,7 @@ function createDownloadQueue(runtime: Runtime): DownloadQueue {
       return null;
     } catch (cause) {
       if (!signal.aborted) logFailure(`Download of category "${categoryId}" failed`, cause);
-      await uninstallCategory(runtime, categoryId, signal.aborted ? "none" : "failed").catch(
-        (cleanupCause: unknown) => logFailure(`Cleanup of "${categoryId}" failed`, cleanupCause),
-      );
+      await discardDownload(runtime, categoryId, signal.aborted ? "none" : "failed");
       return classifyDownloadFailure(cause);
     }
   }

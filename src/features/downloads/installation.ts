@@ -2,6 +2,7 @@ import type { PackBlob } from "../../domain/pack";
 import type { DownloadProgress } from "../../services/assetSource";
 import type { FileSystem } from "../../services/files";
 import { getDownloadDirectory } from "../../services/httpAssetSource";
+import { logFailure } from "../../services/logger";
 import { InvalidPackError } from "../../services/packErrors";
 import { listCategories } from "../../storage/categories";
 import { linkPackWallpapers, unlinkPackWallpapers } from "../../storage/packWallpapers";
@@ -22,7 +23,7 @@ async function verifyFile(files: FileSystem, directoryUri: string, blob: PackBlo
   }
 }
 
-/** Downloads, verifies and moves a category into place. After a rejection, uninstall it. */
+/** Downloads, verifies and moves a category into place. `discardDownload` follows a rejection. */
 export async function installCategory(
   { services, storage }: Context,
   categoryId: string,
@@ -56,6 +57,17 @@ export async function uninstallCategory(
   unlinkPackWallpapers(storage.database, categoryId, state);
 }
 
+/** Clears what an unfinished download left. Never rejects, because it follows another failure. */
+export function discardDownload(
+  context: Context,
+  categoryId: string,
+  state: "none" | "failed",
+): Promise<void> {
+  return uninstallCategory(context, categoryId, state).catch((cause: unknown) =>
+    logFailure(`Cannot discard the download of category "${categoryId}"`, cause),
+  );
+}
+
 /** Runs at process start, when a "downloading" category can only be a dead process's. */
 export async function recoverInterruptedDownloads(context: Context): Promise<void> {
   const { files } = context.services;
@@ -63,5 +75,5 @@ export async function recoverInterruptedDownloads(context: Context): Promise<voi
     ({ downloadState }) => downloadState === "downloading",
   );
   await files.remove(getDownloadDirectory(files));
-  for (const { id } of interruptedCategories) await uninstallCategory(context, id, "failed");
+  for (const { id } of interruptedCategories) await discardDownload(context, id, "failed");
 }
