@@ -118,6 +118,7 @@ describe("revokePro", () => {
     await runtime.engine.activateTheme("weekdays");
 
     await revokePro(runtime);
+    await phone.settle();
     phone.killProcess();
     const { storage } = await testRuntime.getRuntime();
 

@@ -1,5 +1,4 @@
-import { coverAssets } from "../../../assets/covers";
-import { starterAssets } from "../../../assets/starter";
+import { coverAssets, proPreviewAssets } from "../../../assets/covers";
 import { PRO_CATEGORY_IDS } from "../../domain/category";
 import { strings } from "../../i18n";
 import type { ThumbnailSource } from "../../ui/Thumbnail";
@@ -16,7 +15,7 @@ export const PRO_ART: readonly ProArt[] = PRO_CATEGORY_IDS.map((categoryId) => (
   categoryId,
   name: strings.builtIns.packCategoryNames[categoryId] ?? categoryId,
   cover: coverAssets[categoryId] ?? null,
-  preview: starterAssets[categoryId]?.image ?? coverAssets[categoryId] ?? null,
+  preview: proPreviewAssets[categoryId] ?? null,
 }));
 
 export const PRO_COVERS: readonly ThumbnailSource[] = PRO_ART.map(({ cover }) => cover);
