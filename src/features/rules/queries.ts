@@ -9,10 +9,10 @@ export interface RuleEvaluation {
   overrides: Partial<Readings>;
 }
 
-export const { useRuleExplanationsQuery, useNextWallpaperQuery, useSensorAvailabilityQuery } =
+export const { useEvaluatedRulesQuery, useNextWallpaperQuery, useSensorAvailabilityQuery } =
   api.injectEndpoints({
     endpoints: (build) => ({
-      ruleExplanations: build.query<RuleExplanation[], RuleEvaluation>({
+      evaluatedRules: build.query<RuleExplanation[], RuleEvaluation>({
         query:
           ({ rules, overrides }) =>
           ({ engine }) =>

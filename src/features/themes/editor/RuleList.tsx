@@ -15,7 +15,7 @@ import { Section } from "../../../ui/Section";
 import { Tag } from "../../../ui/Tag";
 import type { SourceSummary } from "../../library/queries";
 import { describeChanges } from "../../rules/intervals";
-import { useRuleExplanationsQuery } from "../../rules/queries";
+import { useEvaluatedRulesQuery } from "../../rules/queries";
 import { findSource } from "../../rules/sources";
 import { useFindMissingInput } from "../../rules/useFindMissingInput";
 import { useLiveReadings } from "../../rules/useLiveReadings";
@@ -39,7 +39,7 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
   const { describeRule } = useRuleDescriptions();
   const findMissingInput = useFindMissingInput();
   const readings = useLiveReadings(rules);
-  const { data: explanations = [] } = useRuleExplanationsQuery(
+  const { data: explanations = [] } = useEvaluatedRulesQuery(
     readings ? { rules, overrides: readings } : skipToken,
   );
 

@@ -11,7 +11,7 @@ import { spacing } from "../../../ui/tokens";
 import { WallpaperScreen } from "../../../ui/WallpaperScreen";
 import type { SourceSummary } from "../../library/queries";
 import { getConditionIcon } from "../../rules/conditionIcons";
-import { useRuleExplanationsQuery } from "../../rules/queries";
+import { useEvaluatedRulesQuery } from "../../rules/queries";
 import { RulePicture } from "../../rules/RulePicture";
 import { findSource } from "../../rules/sources";
 import { useRuleDescriptions } from "../../rules/useRuleDescriptions";
@@ -42,7 +42,7 @@ export function ThemeTrial({
   const { describeRule } = useRuleDescriptions();
   const [scenario, setScenario] = useState(() => createScenario(presentReadings));
   const readings = getScenarioReadings(scenario, presentReadings);
-  const { data: explanations } = useRuleExplanationsQuery({ rules, overrides: readings });
+  const { data: explanations } = useEvaluatedRulesQuery({ rules, overrides: readings });
   const rule = explanations && findSelectedRule(explanations);
   const source = rule && findSource(sources, rule);
   const isSunAssumed = !presentReadings.location && listConditionTypes(rules).has("daylight");
