@@ -1,6 +1,9 @@
 // Checks what can be checked of the Android app without the Android SDK.
 import { checkBundle } from "./android/checkBundle";
 import { checkPermissions } from "./android/checkPermissions";
-import { exitWithError } from "./android/runExpo";
+import { runMain } from "./runMain";
 
-checkPermissions().then(checkBundle).catch(exitWithError);
+runMain(async () => {
+  await checkPermissions();
+  await checkBundle();
+});

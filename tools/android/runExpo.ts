@@ -5,16 +5,11 @@ import path from "node:path";
 export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 
 /** Runs the Expo CLI in the foreground. Rejects unless it exits with 0. */
-export async function runExpo(args: string[]): Promise<void> {
+export async function runExpo(args: string[], cwd = PROJECT_DIRECTORY): Promise<void> {
   const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
-    cwd: PROJECT_DIRECTORY,
+    cwd,
     stdio: "inherit",
   });
   const [exitCode] = await once(child, "exit");
   if (exitCode !== 0) throw new Error(`expo ${args.join(" ")} exited with ${exitCode}`);
-}
-
-export function exitWithError(cause: unknown): never {
-  console.error(cause instanceof Error ? cause.message : cause);
-  process.exit(1);
 }

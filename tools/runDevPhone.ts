@@ -1,0 +1,10 @@
+// `npm run dev:phone` serves dev/phone/ to the development build that `npm run android` installed.
+import path from "node:path";
+
+import { PROJECT_DIRECTORY, runExpo } from "./android/runExpo";
+import { runWithPack } from "./android/runWithPack";
+import { runMain } from "./runMain";
+
+const args = ["start", "--dev-client", "--scheme", "exp+wallvane", ...process.argv.slice(2)];
+
+runMain(() => runWithPack(() => runExpo(args, path.join(PROJECT_DIRECTORY, "dev/phone"))));
