@@ -2,10 +2,14 @@ import { ExpoRoot } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { AppProviders } from "./AppProviders";
+import { resumeRelinking } from "./features/backup/relinkWallpapers";
+import { ErrorBoundary } from "./features/recovery/ErrorBoundary";
+import { RecoveryScreen } from "./features/recovery/RecoveryScreen";
 import type { AppComponents } from "./services/components";
 import { logFailure } from "./services/logger";
 import type { Services } from "./services/services";
 import type { Runtime } from "./store/runtime";
+import { UiProvider } from "./ui/UiProvider";
 
 interface AppRootProps {
   services: Services;
@@ -15,16 +19,43 @@ interface AppRootProps {
 
 const routeContext = require.context("./app");
 
-export function AppRoot({ components, getRuntime }: AppRootProps): ReactElement | null {
+function Startup({ services, components, getRuntime }: AppRootProps): ReactElement | null {
   const [runtime, setRuntime] = useState<Runtime>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
   useEffect(() => {
-    getRuntime().then(setRuntime, (cause: unknown) => logFailure("Cannot start", cause));
+    getRuntime().then(setRuntime, (error: unknown) => {
+      logFailure("Cannot start", error);
+      setFailure({ error });
+    });
   }, [getRuntime]);
+  useEffect(() => {
+    if (runtime) resumeRelinking(runtime);
+  }, [runtime]);
 
-  if (!runtime) return null;
+  if (runtime) {
+    return (
+      <AppProviders runtime={runtime} components={components}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  }
+  if (!failure) return null;
   return (
-    <AppProviders runtime={runtime} components={components}>
-      <ExpoRoot context={routeContext} />
-    </AppProviders>
+    <UiProvider components={components}>
+      <RecoveryScreen
+        services={services}
+        error={failure.error}
+        openRuntime={getRuntime}
+        onRecovered={setRuntime}
+      />
+    </UiProvider>
+  );
+}
+
+export function AppRoot(props: AppRootProps): ReactElement {
+  return (
+    <ErrorBoundary>
+      <Startup {...props} />
+    </ErrorBoundary>
   );
 }

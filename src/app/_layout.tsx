@@ -1,1 +1,2 @@
+export { RouteErrorBoundary as ErrorBoundary } from "../features/recovery/ErrorBoundary";
 export { RootLayout as default } from "../features/setup/RootLayout";

@@ -31,7 +31,7 @@ export async function assertTreeAccess(services: Services, treeUri: string): Pro
 }
 
 /** Sorted by name. Dot files are omitted: Android keeps thumbnails and trashed photos in them. */
-async function listVisibleChildren(
+export async function listVisibleChildren(
   { clock, directories }: Services,
   treeUri: string,
   directoryUri: string | null,

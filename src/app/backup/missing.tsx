@@ -1,0 +1,1 @@
+export { MissingWallpapersScreen as default } from "../../features/backup/MissingWallpapersScreen";

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+
+import { strings } from "../../i18n";
+import { Card } from "../../ui/Card";
+import { Row, type RowProps } from "../../ui/Row";
+import { ThumbnailCollage } from "../../ui/ThumbnailCollage";
+import { ClipSummary } from "../video/ClipSummary";
+import { getSelectionThumbnails, type Selection } from "./selection";
+
+const text = strings.addWizard;
+
+function getRowProps(selection: Exclude<Selection, { type: "video" }>): RowProps {
+  switch (selection.type) {
+    case "photos":
+      return { icon: "photo_library", title: text.photosSubtitle(selection.files.length) };
+    case "directory": {
+      const { name, fileCount, subdirectoryCount } = selection.directory;
+      const subtitle = text.directoryContent(fileCount, subdirectoryCount);
+      return { icon: "folder", title: name, subtitle };
+    }
+    case "live":
+      return {
+        icon: "animation",
+        title: selection.installed?.name ?? "",
+        subtitle: text.liveTitle,
+      };
+  }
+}
+
+interface SelectionCardProps {
+  selection: Selection;
+  pictureHeight?: number;
+}
+
+/** What is about to be added. */
+export function SelectionCard({ selection, pictureHeight }: SelectionCardProps): ReactElement {
+  if (selection.type === "video") {
+    return <ClipSummary video={selection.video} settings={selection.settings} />;
+  }
+  const thumbnails = getSelectionThumbnails(selection);
+  return (
+    <Card>
+      {thumbnails.length > 0 && <ThumbnailCollage sources={thumbnails} height={pictureHeight} />}
+      <Row numberOfLines={2} {...getRowProps(selection)} />
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { strings } from "../../i18n";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import type { IconName } from "../../ui/Icon";
+import { Screen } from "../../ui/Screen";
+import { Section } from "../../ui/Section";
+import { FileList } from "../media/FileList";
+import type { ImportResult, SkipReason } from "../media/importResult";
+
+export interface ImportSummary {
+  result: ImportResult;
+  categoryName: string;
+  thumbnails: string[];
+  isMonitored: boolean;
+}
+
+interface SummaryStepProps {
+  summary: ImportSummary;
+  onAddMore: () => void;
+  onDone: () => void;
+}
+
+const text = strings.addWizard;
+
+const REASON_ICONS: Record<SkipReason, IconName> = {
+  empty: "draft",
+  notImage: "broken_image",
+  tooManyBytes: "photo_size_select_large",
+  tooManyPixels: "photo_size_select_large",
+  duplicate: "content_copy",
+  libraryFull: "block",
+  storageFull: "sd_card_alert",
+  copyFailed: "error",
+  tooDeep: "folder_off",
+  unlistable: "folder_off",
+};
+
+export function SummaryStep({ summary, onAddMore, onDone }: SummaryStepProps): ReactElement {
+  const { result, categoryName, thumbnails, isMonitored } = summary;
+  const { addedIds, relinkedIds, skippedFiles, isCancelled } = result;
+  const [headline = text.noPictures, ...details] = [
+    ...(addedIds.length > 0 ? [text.added(addedIds.length, categoryName)] : []),
+    ...(relinkedIds.length > 0 ? [text.relinked(relinkedIds.length)] : []),
+  ];
+  const message = [...details, ...(isMonitored ? [text.monitoring] : [])].join("\n");
+  const isSuccess = thumbnails.length > 0 || isMonitored;
+  const title = isSuccess ? text.finishedTitle : text.nothingAddedTitle;
+  const hasSkippedFiles = skippedFiles.length > 0;
+
+  const outcome = (
+    <EmptyState
+      pictures={thumbnails}
+      icon={isMonitored ? "autorenew" : "hide_image"}
+      title={headline}
+      message={message || undefined}
+      style={hasSkippedFiles && styles.compact}
+    />
+  );
+  const footer = (
+    <>
+      <Button variant="text" label={text.addMoreWallpapers} onPress={onAddMore} />
+      <Button label={strings.common.done} onPress={onDone} />
+    </>
+  );
+  return (
+    <Screen
+      title={isCancelled ? text.stoppedTitle : title}
+      backIcon="close"
+      onBack={onDone}
+      body={hasSkippedFiles ? "list" : "scroll"}
+      footer={footer}
+    >
+      {hasSkippedFiles ? (
+        <FileList
+          items={skippedFiles}
+          hasFooter
+          header={
+            <>
+              {outcome}
+              <Section title={text.skipped(skippedFiles.length)} />
+            </>
+          }
+          getRowProps={({ name, reason }) => ({
+            icon: REASON_ICONS[reason],
+            title: name,
+            subtitle: text.skipReasons[reason],
+          })}
+        />
+      ) : (
+        outcome
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { paddingVertical: 12 },
+});
