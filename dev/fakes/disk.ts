@@ -49,14 +49,20 @@ export function createFakeDisk(
   { roots = ANDROID_ROOTS, initialFiles, mirrorFile }: DiskOptions = {},
 ): FakeDisk {
   const files = new Map(initialFiles);
-  let lastMirrorWrite = Promise.resolve();
+  /** The writes to one URI are mirrored in order. */
+  const lastMirrorWrites = new Map<string, Promise<void>>();
 
   function setFile(uri: string, file: StoredFile | null): void {
     if (file) files.set(uri, file);
     else files.delete(uri);
     if (!mirrorFile) return;
-    const write = lastMirrorWrite.then(() => mirrorFile(uri, file));
-    lastMirrorWrite = work.track(write.catch(console.error));
+    const write: Promise<void> = Promise.resolve(lastMirrorWrites.get(uri))
+      .then(() => mirrorFile(uri, file))
+      .catch(console.error)
+      .finally(() => {
+        if (lastMirrorWrites.get(uri) === write) lastMirrorWrites.delete(uri);
+      });
+    lastMirrorWrites.set(uri, work.track(write));
   }
 
   function listUris(directoryUri: string): string[] {
@@ -78,6 +84,8 @@ export function createFakeDisk(
     remove,
     listUris,
     clearCache: () => remove(roots.cache),
-    flush: () => lastMirrorWrite,
+    async flush() {
+      await Promise.all(lastMirrorWrites.values());
+    },
   };
 }

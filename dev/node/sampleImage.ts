@@ -23,7 +23,10 @@ export async function createSampleImage({
   return new Uint8Array(await image.toFormat(format).toBuffer());
 }
 
+/** The period of `getSampleColor`. */
+export const SAMPLE_COLOR_COUNT = 360;
+
 /** Returns a CSS color that differs clearly from those of the neighboring indexes. */
 export function getSampleColor(index: number): string {
-  return `hsl(${(index * 137) % 360}, 80%, ${35 + (index % 3) * 15}%)`;
+  return `hsl(${(index * 137) % SAMPLE_COLOR_COUNT}, 80%, ${35 + (index % 3) * 15}%)`;
 }
