@@ -11,6 +11,7 @@ export interface Database {
    * after the outermost one commits.
    */
   transact<Result>(topics: readonly ChangeTopic[], operation: () => Result): Result;
+  close(): void;
 }
 
 export function createDatabase(connection: SqlConnection, changes: ChangeEmitter): Database {
@@ -37,6 +38,7 @@ export function createDatabase(connection: SqlConnection, changes: ChangeEmitter
     getFirst: <Row>(sql: string, params: SqlValue[] = []) =>
       connection.getAll<Row>(sql, params)[0] ?? null,
     run: (sql, params = []) => connection.run(sql, params),
+    close: () => connection.close(),
     transact(topics, operation) {
       const outerTopics = pendingTopics;
       const collectedTopics = outerTopics ?? new Set<ChangeTopic>();

@@ -63,6 +63,7 @@ CREATE TABLE wallpapers (
 CREATE INDEX wallpapers_by_position ON wallpapers (category_id, hidden, position);
 CREATE INDEX wallpapers_by_shuffle ON wallpapers (category_id, hidden, shuffle_cycle, shuffle_key);
 CREATE INDEX wallpapers_by_kind ON wallpapers (kind, category_id) WHERE kind <> 'static';
+CREATE INDEX missing_wallpapers ON wallpapers (origin) WHERE missing = 1;
 CREATE INDEX wallpapers_by_parent ON wallpapers (parent_id) WHERE parent_id IS NOT NULL;
 CREATE INDEX wallpapers_by_directory ON wallpapers (watched_directory_id)
   WHERE watched_directory_id IS NOT NULL;
