@@ -19,6 +19,7 @@ export const home = {
   whyHint: "Shows why this wallpaper was chosen",
 
   upNext: "Up next",
+  nothingUpNext: "No change is coming up.",
   now: "Now",
   onUnlock: "Unlock",
   onShake: "Shake",

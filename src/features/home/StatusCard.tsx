@@ -67,5 +67,5 @@ export function StatusCard({ status, onChangeNow }: StatusCardProps): ReactEleme
 const styles = StyleSheet.create({
   switchRow: { paddingTop: spacing.md },
   upNext: { flexDirection: "row", alignItems: "flex-start" },
-  changeButton: { gap: 15, paddingTop: 13, paddingLeft: spacing.sm, paddingRight: spacing.md },
+  changeButton: { gap: 15, paddingTop: 13, paddingBottom: spacing.md, paddingRight: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DAY_MS } from "../../domain/time";
@@ -7,6 +7,7 @@ import type { Wallpaper } from "../../domain/wallpaper";
 import type { UpcomingChange } from "../../engine/types";
 import { strings } from "../../i18n";
 import { useRuntime } from "../../store/StoreProvider";
+import { Text } from "../../ui/Text";
 import { ThumbnailStrip, type ThumbnailStripItem } from "../../ui/ThumbnailStrip";
 import { spacing } from "../../ui/tokens";
 import { useFormat } from "../format/useFormat";
@@ -15,6 +16,9 @@ import { useUpcomingChangesQuery } from "./queries";
 
 const text = strings.home;
 const CURRENT_KEY = "current";
+const ITEM_WIDTH = 50;
+const CELL_WIDTH = ITEM_WIDTH + 10;
+const STRIP_PADDING = 11;
 
 function createItem(key: string, label: string, wallpaper: Wallpaper): ThumbnailStripItem {
   const accessibilityLabel = text.upcomingItem(label, wallpaper.title);
@@ -30,6 +34,7 @@ export function UpNextStrip({
   const { formatTime, formatShortDay } = useFormat();
   const { describeRule } = useRuleDescriptions();
   const { data: changes = [] } = useUpcomingChangesQuery();
+  const [visibleCount, setVisibleCount] = useState(4);
 
   function getLabel({ atMs, cause, rule }: UpcomingChange): string {
     if (atMs === null) {
@@ -48,19 +53,37 @@ export function UpNextStrip({
     ),
   ];
   return (
-    <View aria-label={text.upNext} style={styles.strip}>
-      <ThumbnailStrip
-        items={items}
-        selectedKey={CURRENT_KEY}
-        itemWidth={50}
-        itemHeight={70}
-        contentStyle={styles.content}
-      />
+    <View
+      aria-label={text.upNext}
+      onLayout={({ nativeEvent }) =>
+        setVisibleCount(Math.floor((nativeEvent.layout.width - STRIP_PADDING) / CELL_WIDTH))
+      }
+      style={styles.strip}
+    >
+      {items.length === 0 ? (
+        <Text variant="bodySmall" color="secondary" style={styles.emptyText}>
+          {text.nothingUpNext}
+        </Text>
+      ) : (
+        <ThumbnailStrip
+          items={items.slice(0, visibleCount)}
+          selectedKey={CURRENT_KEY}
+          itemWidth={ITEM_WIDTH}
+          itemHeight={70}
+          contentStyle={styles.content}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1 },
-  content: { paddingTop: 0, paddingBottom: spacing.md },
+  strip: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+  content: {
+    paddingLeft: STRIP_PADDING,
+    paddingRight: 0,
+    paddingTop: 0,
+    paddingBottom: spacing.md,
+  },
+  emptyText: { paddingHorizontal: spacing.lg },
 });
