@@ -7,4 +7,7 @@ import { runMain } from "./runMain";
 
 const args = ["start", "--dev-client", "--scheme", "exp+wallvane", ...process.argv.slice(2)];
 
+// A lazily bundled module outside dev/phone/ would get a URL above the server's root.
+process.env.EXPO_NO_METRO_LAZY = "1";
+
 runMain(() => runWithPack(() => runExpo(args, path.join(PROJECT_DIRECTORY, "dev/phone"))));
