@@ -59,6 +59,16 @@ describe("picking", () => {
     expect(await test.getShownIds()).toEqual(["a-0", "a-2"]);
   });
 
+  it("skips a file whose decode never returns, on the retry", async () => {
+    const test = await createEngineTest({ a: 2 });
+    const { imageDecoder } = test.phone.services;
+    jest.spyOn(imageDecoder, "decode").mockReturnValueOnce(new Promise(() => {}));
+    const activation = test.activate([{ sourceId: "a" }]);
+    await test.phone.advanceBy(2 * MINUTE_MS);
+    await activation;
+    expect(await test.getShownIds()).toEqual(["a-1"]);
+  });
+
   it("logs an empty source and writes nothing", async () => {
     const test = await createEngineTest({ a: 0 });
     await test.activate([{ sourceId: "a" }]);

@@ -61,6 +61,17 @@ async function loadOrRender(context: EngineContext, job: RenderJob): Promise<str
   return uri;
 }
 
+function startRender(context: EngineContext, job: RenderJob): Promise<string> {
+  const { activeRenders, decodeFailureTimesMs } = context.memory;
+  const render = loadOrRender(context, job).then((uri) => {
+    // A render that outlasts its timeout, as in a frozen process, still proves the file readable.
+    decodeFailureTimesMs.delete(job.renderKey);
+    return uri;
+  });
+  activeRenders.set(job.renderKey, render);
+  return render;
+}
+
 /** Returns the screen-sized file of a still image, or null if the image cannot be decoded. */
 export async function getRenderedImage(
   context: EngineContext,
@@ -81,17 +92,19 @@ export async function getRenderedImage(
   const failedAtMs = decodeFailureTimesMs.get(renderKey);
   if (failedAtMs !== undefined && clock.now() - failedAtMs < DECODE_RETRY_DELAY_MS) return null;
 
-  const job = { renderKey, wallpaper, screenSize, effects };
   const render =
     activeRenders.get(renderKey) ??
-    awaitService(context, "renderWallpaper", loadOrRender(context, job), RENDER_TIMEOUT_MS);
-  activeRenders.set(renderKey, render);
+    startRender(context, { renderKey, wallpaper, screenSize, effects });
   try {
-    return { uri: await render, renderKey };
+    return { uri: await awaitService(context, "render", render, RENDER_TIMEOUT_MS), renderKey };
   } catch (cause) {
-    if (!(cause instanceof ImageDecodeError || cause instanceof TimeoutError)) throw cause;
+    const isUndecodable = cause instanceof ImageDecodeError;
+    if (isUndecodable || cause instanceof TimeoutError) {
+      decodeFailureTimesMs.set(renderKey, clock.now());
+    }
+    // A timeout fails this change, which bounds the check; its retry then skips the file.
+    if (!isUndecodable) throw cause;
     logFailure(`Skipping the undecodable wallpaper ${wallpaper.id}`, cause);
-    decodeFailureTimesMs.set(renderKey, clock.now());
     return null;
   } finally {
     activeRenders.delete(renderKey);
