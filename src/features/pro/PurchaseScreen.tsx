@@ -1,7 +1,5 @@
-import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
@@ -16,11 +14,11 @@ import { Touchable } from "../../ui/Touchable";
 import { WallpaperScreen } from "../../ui/WallpaperScreen";
 import { useSettings } from "../settings/useSettings";
 import { PRO_ART } from "./proArt";
+import { ProBackdrop } from "./ProBackdrop";
 import { PurchaseControls } from "./PurchaseControls";
 
 const text = strings.pro;
 const INITIAL_CATEGORY_ID = "new-year";
-const CROSSFADE_MS = 300;
 
 const BENEFITS: readonly { icon: IconName; label: string }[] = [
   { icon: "calendar_month", label: text.benefits.themes },
@@ -57,22 +55,13 @@ function ArtPicker({ selectedId, onSelect }: ArtPickerProps): ReactElement {
 
 export function PurchaseScreen(): ReactElement {
   const { proUnlocked } = useSettings();
-  const isMotionReduced = useReducedMotion();
   const [selectedId, setSelectedId] = useState(INITIAL_CATEGORY_ID);
   const selectedArt = PRO_ART.find(({ categoryId }) => categoryId === selectedId);
 
   return (
     <WallpaperScreen
       backIcon="close"
-      background={
-        <Image
-          source={selectedArt?.preview}
-          accessibilityLabel={selectedArt?.name}
-          contentFit="cover"
-          transition={isMotionReduced ? 0 : CROSSFADE_MS}
-          style={StyleSheet.absoluteFill}
-        />
-      }
+      background={selectedArt && <ProBackdrop art={selectedArt} />}
       bottom={
         <>
           <View aria-live="polite" style={styles.texts}>
