@@ -28,7 +28,15 @@ export const location = {
   inUse: "In use",
   notSet: "Not set",
   precedenceNote:
-    "The manual location is used whenever the phone's isn't allowed or found. Either leaves your phone only to get the weather, rounded to about 1 km.",
+    "The manual location is used whenever the phone's isn't allowed or found. Weather requests round it to about 1 km.",
+  sun: {
+    title: "Today's sun, in your phone's time",
+    sunrise: "Sunrise",
+    sunset: "Sunset",
+    notToday: "Not today",
+    polarDay: "The sun stays up all day",
+    polarNight: "The sun doesn't rise today",
+  },
   removeManual: "Remove manual location",
   saved: (name: string): string => `Location set to ${name}.`,
   savedAsFallback: (name: string): string =>

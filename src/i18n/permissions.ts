@@ -6,8 +6,7 @@ export const permissions = {
   items: {
     location: {
       title: "Location",
-      reason:
-        "For your weather, sunrise and sunset. Approximate, and read only while the app is open.",
+      reason: "For weather, sunrise and sunset. Roughly, and only while the app is open.",
     },
     media: {
       title: "Media access",
@@ -43,8 +42,9 @@ export const permissions = {
 
   activateAnyway: "Activate anyway",
   locationOffer: {
-    title: "Where should the sky come from?",
-    refusedMessage: "This theme follows your weather or sun. A nearby city works just as well.",
+    title: "This theme needs a location",
+    refusedMessage:
+      "It follows your weather or sun. A nearby city works as well as the phone's location.",
     noFixMessage:
       "Your phone couldn't find its location. It may be switched off. A nearby city works just as well.",
     chooseCity: { label: "Choose a city", subtitle: "No permission needed" },

@@ -1,8 +1,6 @@
-function formatMinutes(totalMinutes: number): string {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+function describeInterval(minutes: number): string {
+  if (minutes % 60 !== 0) return `Every ${minutes} min`;
+  return minutes === 60 ? "Every hour" : `Every ${minutes / 60} hours`;
 }
 
 export const settings = {
@@ -15,11 +13,11 @@ export const settings = {
   seePro: "See Pro",
 
   weatherSection: "Weather and sun",
-  weatherNote: "Weather is fetched only while your theme uses it. Data from MET Norway.",
+  weatherNote: "Fetched only when a rule needs it. Data from MET Norway.",
   unit: "Temperature",
   units: { C: "°C", F: "°F" },
   weatherInterval: "Refresh weather",
-  weatherIntervalValue: (minutes: number): string => `Every ${formatMinutes(minutes)}`,
+  weatherIntervalValue: describeInterval,
 
   wallpapersSection: "Wallpapers",
   effects: "Global effects",

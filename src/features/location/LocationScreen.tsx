@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from "react";
 
 import { strings } from "../../i18n";
+import { useLocationQuery } from "../../store/queries";
 import { useRuntime } from "../../store/StoreProvider";
 import { RowGroup } from "../../ui/Card";
 import { EmptyState } from "../../ui/EmptyState";
@@ -15,6 +16,7 @@ import { type City, searchCities } from "./citySearch";
 import { LocationSources } from "./LocationSources";
 import { describeManualLocation, type ManualLocation, setManualLocation } from "./manualLocation";
 import { parseCoordinates } from "./parseCoordinates";
+import { SunCard } from "./SunCard";
 
 const text = strings.location;
 
@@ -59,10 +61,12 @@ function CityResults({ cities, onChoose }: CityResultsProps): ReactElement {
 export function LocationScreen(): ReactElement {
   const runtime = useRuntime();
   const { showSnackbar } = useSnackbar();
+  const { data: currentLocation } = useLocationQuery();
   const [query, setQuery] = useState("");
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const parsed = parseCoordinates(query);
-  const isCityQuery = parsed === null && query.trim() !== "";
+  const isQueryEmpty = query.trim() === "";
+  const isCityQuery = parsed === null && !isQueryEmpty;
   const cities = useMemo(() => (isCityQuery ? searchCities(query) : []), [isCityQuery, query]);
   const typedLocation = parsed?.coordinates && { ...parsed.coordinates, name: null };
   // Half-typed coordinates are unreadable, so that message is a hint until they are submitted.
@@ -99,7 +103,8 @@ export function LocationScreen(): ReactElement {
           onSubmitEditing={submitQuery}
         />
       </Section>
-      {query.trim() === "" && <LocationSources />}
+      {isQueryEmpty && <LocationSources />}
+      {isQueryEmpty && currentLocation && <SunCard location={currentLocation} />}
       {isCityQuery && <CityResults cities={cities} onChoose={save.run} />}
       {typedLocation && (
         <RowGroup>

@@ -12,6 +12,7 @@ import { Text } from "../../ui/Text";
 import { sizes, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
 import { useAction } from "../../ui/useAction";
+import { useDialogs } from "../../ui/useDialogs";
 import { BatterySheet } from "./BatterySheet";
 import { listMissingNeeds, type MissingNeed } from "./missingNeeds";
 import { useMissingNeedsQuery } from "./queries";
@@ -50,9 +51,9 @@ function BannerRow({ icon, title, action, isBusy, onPress }: BannerRowProps): Re
         {title}
       </Text>
       {isBusy ? (
-        <ActivityIndicator color={palette.warning} />
+        <ActivityIndicator color={palette.text} />
       ) : (
-        <Text variant="label" color="warning" align="right" style={styles.action}>
+        <Text variant="label" align="right" style={styles.action}>
           {action}
         </Text>
       )}
@@ -63,9 +64,8 @@ function BannerRow({ icon, title, action, isBusy, onPress }: BannerRowProps): Re
 function NeedRow({ need }: { need: MissingNeed }): ReactElement {
   const runtime = useRuntime();
   const requestLocation = useRequestLocation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { openDialog } = useDialogs();
   const { title, action } = strings.permissions.needs[need];
-  const isBatteryNeed = need === "battery" || need === "triggerService";
 
   const resolveNeed = useAction(async () => {
     switch (need) {
@@ -75,7 +75,7 @@ function NeedRow({ need }: { need: MissingNeed }): ReactElement {
         return router.push("/accessibility");
       case "battery":
       case "triggerService":
-        return setIsSheetOpen(true);
+        return openDialog<void>((close) => <BatterySheet need={need} onClose={close} />);
       case "notifications":
         return grantPermission(runtime, "notifications");
       case "lightSensor":
@@ -93,24 +93,18 @@ function NeedRow({ need }: { need: MissingNeed }): ReactElement {
   }, strings.permissions.requestFailed);
 
   return (
-    <>
-      <BannerRow
-        icon={NEED_ICONS[need]}
-        title={title}
-        action={action}
-        isBusy={resolveNeed.isRunning}
-        onPress={resolveNeed.run}
-      />
-      {isBatteryNeed && isSheetOpen && (
-        <BatterySheet need={need} onClose={() => setIsSheetOpen(false)} />
-      )}
-    </>
+    <BannerRow
+      icon={NEED_ICONS[need]}
+      title={title}
+      action={action}
+      isBusy={resolveNeed.isRunning}
+      onPress={resolveNeed.run}
+    />
   );
 }
 
 /** One line on Home for each thing that the active theme lacks; a tap leads to its remedy. */
 export function ThemeNeedBanners(): ReactElement | null {
-  const palette = usePalette();
   const { data: needs = [] } = useMissingNeedsQuery();
   const [isExpanded, setIsExpanded] = useState(false);
   if (needs.length === 0) return null;
@@ -118,10 +112,7 @@ export function ThemeNeedBanners(): ReactElement | null {
   const isCollapsed = needs.length > COLLAPSED_ROW_COUNT && !isExpanded;
   const visibleNeeds = isCollapsed ? needs.slice(0, COLLAPSED_ROW_COUNT - 1) : needs;
   return (
-    <RowGroup
-      aria-live="polite"
-      style={[styles.group, { backgroundColor: palette.warningContainer }]}
-    >
+    <RowGroup aria-live="polite">
       {visibleNeeds.map((need) => (
         <NeedRow key={need} need={need} />
       ))}
@@ -138,7 +129,6 @@ export function ThemeNeedBanners(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  group: { alignSelf: "stretch" },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",

@@ -49,7 +49,7 @@ export function WeatherSettings(): ReactElement {
           onPress={() => router.push("/settings/location")}
         />
         <Row
-          icon="device_thermostat"
+          icon="thermostat"
           title={text.unit}
           action={
             <View style={styles.unitControl}>

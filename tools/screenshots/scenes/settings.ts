@@ -37,11 +37,21 @@ export const scenes: Scene[] = [
     async arrange({ open, evaluate }) {
       await evaluate(({ runtime }) =>
         runtime.storage.settings.update({
-          manualLat: 33.75,
-          manualLon: -118.39,
-          manualLocationName: "Rancho Palos Verdes, California, United States",
+          manualLat: 48.9,
+          manualLon: 2.09,
+          manualLocationName: "Saint-Germain-en-Laye, France",
         }),
       );
+      await open("/settings/location");
+    },
+  },
+  {
+    name: "location-polar-day",
+    async arrange({ open, evaluate }) {
+      await evaluate(async ({ phone }) => {
+        phone.system.state.fix = { lat: 78.22, lon: 15.63 };
+        await phone.setPermission("location", "granted");
+      });
       await open("/settings/location");
     },
   },
