@@ -13,6 +13,8 @@ const kinds: Record<WallpaperKind, string> = {
 export const library = {
   title: "Library",
   wallpaperCount: formatWallpaperCount,
+  countWithoutDownload: (count: number): string =>
+    `${count.toLocaleString()} already in your Library`,
   kinds,
   addWallpapers: "Add wallpapers",
   watchedFolders: "Watched folders",
@@ -22,7 +24,7 @@ export const library = {
   ownCategories: "Yours",
   bundledCategories: "Wallvane collection",
   pro: "Pro",
-  proNote: "Free to browse. Using these takes Wallvane Pro.",
+  proNote: "Free to browse. Setting them needs Pro.",
   unlockPro: "See Pro",
 
   current: "Current",
@@ -53,6 +55,7 @@ export const library = {
   hiddenCount: (count: number): string => `${count.toLocaleString()} hidden`,
   hiddenTitle: "Hidden",
   hiddenNote: "Themes and lists skip these. Tap the ones you want back.",
+  viewHidden: "View hidden",
   nothingHidden: "Nothing is hidden",
   showAgain: (count: number): string => `Show ${formatWallpaperCount(count)} again`,
   showAllAgain: "Show all again",

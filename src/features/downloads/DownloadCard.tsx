@@ -5,15 +5,19 @@ import { StyleSheet, View } from "react-native";
 import type { Category } from "../../domain/category";
 import { strings } from "../../i18n";
 import { Card } from "../../ui/Card";
-import { Surface } from "../../ui/palette";
 import { Text } from "../../ui/Text";
 import { Thumbnail } from "../../ui/Thumbnail";
-import { getScrimColor, radius, SCRIM_OPACITY, spacing } from "../../ui/tokens";
+import { radius, spacing } from "../../ui/tokens";
 import { useFormat } from "../format/useFormat";
 import { DownloadControls } from "./DownloadControls";
 import { getCategoryCover, getDownloadByteSize } from "./packCatalog";
 
-const COVER_SIZE = { width: 104, height: 188 };
+const COVER_SIZE = { width: 100, height: 180 };
+/** Blank cards behind the cover, outermost first, which suggest the rest of the category. */
+const STACK_TRANSFORMS = [-2, 2, -1, 1].map((step) => [
+  { translateX: step * 46 },
+  { scale: 1 - Math.abs(step) * 0.14 },
+]);
 
 /** Stands for a bundled category that is not downloaded: its cover, count, size and controls. */
 export function DownloadCard({ category }: { category: Category }): ReactElement {
@@ -24,27 +28,18 @@ export function DownloadCard({ category }: { category: Category }): ReactElement
     <Card>
       <View style={styles.hero}>
         <Image source={cover} blurRadius={24} accessibilityLabel="" style={styles.backdrop} />
-        <View style={styles.scrim} />
-        <View style={COVER_SIZE}>
-          <View style={[styles.stackedCard, styles.backCard]} />
-          <View style={[styles.stackedCard, styles.middleCard]} />
-          <Thumbnail
-            source={cover}
-            {...COVER_SIZE}
-            borderRadius={radius.tile}
-            style={styles.cover}
-          />
-        </View>
-        <Surface kind="wallpaper">
-          <View style={styles.texts}>
-            <Text variant="headline">{category.name}</Text>
-            <Text variant="bodySmall" color="secondary">
-              {strings.downloads.summary(category.assetCount, size)}
-            </Text>
-          </View>
-        </Surface>
+        {STACK_TRANSFORMS.map((transform, index) => (
+          <View key={index} style={[styles.stackedCard, { transform }]} />
+        ))}
+        <Thumbnail source={cover} {...COVER_SIZE} borderRadius={radius.tile} style={styles.cover} />
       </View>
-      <View style={styles.controls}>
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="headline">{category.name}</Text>
+          <Text variant="bodySmall" color="secondary">
+            {strings.downloads.summary(category.assetCount, size)}
+          </Text>
+        </View>
         <DownloadControls category={category} />
       </View>
     </Card>
@@ -52,25 +47,24 @@ export function DownloadCard({ category }: { category: Category }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xxl + spacing.sm,
-    padding: spacing.lg,
-    overflow: "hidden",
-  },
+  hero: { alignItems: "center", justifyContent: "center", padding: spacing.lg, overflow: "hidden" },
   // Extends past the bounds, because a blur fades at the image's edges.
   backdrop: { position: "absolute", inset: -spacing.xxl },
-  scrim: { position: "absolute", inset: 0, backgroundColor: getScrimColor(SCRIM_OPACITY) },
   cover: { borderRadius: radius.tile, boxShadow: "0 4px 16px rgba(0, 0, 0, 0.4)" },
   stackedCard: {
+    ...COVER_SIZE,
     position: "absolute",
-    inset: 0,
     borderRadius: radius.tile,
-    backgroundColor: "rgba(255, 255, 255, 0.16)",
+    borderWidth: 1,
+    borderColor: "rgba(255, 255, 255, 0.3)",
+    backgroundColor: "rgba(255, 255, 255, 0.14)",
   },
-  middleCard: { transform: [{ translateX: 15 }, { scale: 0.9 }] },
-  backCard: { transform: [{ translateX: 30 }, { scale: 0.8 }] },
-  texts: { flex: 1, gap: spacing.xs },
-  controls: { padding: spacing.lg },
+  body: { gap: spacing.md, padding: spacing.lg },
+  texts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
 });

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { strings } from "../../i18n";
 import type { CategorySummary } from "../../storage/categories";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
+import { openHiddenWallpapers } from "./navigation";
 import type { CategoryActions } from "./useCategoryActions";
 
 interface CategoryButtonsProps {
@@ -26,9 +26,7 @@ export function CategoryButtons({
           variant="text"
           isCompact
           label={text.hiddenCount(category.hiddenCount)}
-          onPress={() =>
-            router.push({ pathname: "/library/hidden", params: { categoryId: category.id } })
-          }
+          onPress={() => openHiddenWallpapers(category)}
         />
       )}
       {category.visibleCount > 0 && (

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { LIVE_CATEGORY_ID } from "../../domain/category";
@@ -6,6 +5,7 @@ import { strings } from "../../i18n";
 import type { CategorySummary } from "../../storage/categories";
 import { EmptyState } from "../../ui/EmptyState";
 import { getCategoryCover } from "../downloads/packCatalog";
+import { openAddWizard, openHiddenWallpapers } from "./navigation";
 
 interface CategoryEmptyStateProps {
   category: CategorySummary;
@@ -13,11 +13,6 @@ interface CategoryEmptyStateProps {
 }
 
 export const ILLUSTRATION_PICTURES = ["dusk", "clear", "night"].map(getCategoryCover);
-
-/** Preselects a user category; for a bundled one the wizard uses its default. */
-export function openAddWizard({ id, bundled }: CategorySummary): void {
-  router.push({ pathname: "/add", params: bundled ? {} : { categoryId: id } });
-}
 
 /** Null for a category that is not downloaded, whose download card says what to do. */
 export function CategoryEmptyState({
@@ -31,6 +26,7 @@ export function CategoryEmptyState({
         icon="visibility_off"
         title={text.allHiddenTitle}
         message={text.allHiddenMessage}
+        action={{ label: text.viewHidden, onPress: () => openHiddenWallpapers(category) }}
       />
     ) : null;
   }

@@ -20,11 +20,11 @@ interface CategoryHeaderProps {
 export function CategoryHeader({ category, children }: CategoryHeaderProps): ReactElement {
   const { proUnlocked } = useSettings();
   const text = strings.library;
+  const isDownloadable = category.bundled && category.downloadState !== "ready";
+  const describeCount = isDownloadable ? text.countWithoutDownload : text.wallpaperCount;
   return (
     <>
-      {category.bundled && category.downloadState !== "ready" && (
-        <DownloadCard category={category} />
-      )}
+      {isDownloadable && <DownloadCard category={category} />}
       {category.pro && !proUnlocked && (
         <Banner
           icon="lock"
@@ -34,7 +34,7 @@ export function CategoryHeader({ category, children }: CategoryHeaderProps): Rea
       )}
       <View style={styles.toolbar}>
         <Text variant="label" color="secondary" style={styles.count}>
-          {category.visibleCount > 0 && text.wallpaperCount(category.visibleCount)}
+          {category.visibleCount > 0 && describeCount(category.visibleCount)}
         </Text>
         <View style={styles.buttons}>{children}</View>
       </View>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from "react";
-import { type LayoutRectangle, ScrollView, StyleSheet, View } from "react-native";
+import { type LayoutRectangle, ScrollView, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { Category } from "../../domain/category";
@@ -16,11 +16,12 @@ interface CategoryTabsProps {
   selectedId: string;
   onSelect: (categoryId: string) => void;
   onLongPress?: (category: CategorySummary) => void;
-  onBrowse: () => void;
+  /** Adds a button after the user categories. */
+  onCreate?: () => void;
 }
 
 /** Leaves part of the previous tab in view. */
-const SCROLL_MARGIN = 96;
+const SCROLL_MARGIN = 128;
 
 export function getCategoryIcon(category: Category, isProUnlocked: boolean): IconName | undefined {
   if (category.downloadState === "downloading") return "downloading";
@@ -33,7 +34,7 @@ export function CategoryTabs({
   selectedId,
   onSelect,
   onLongPress,
-  onBrowse,
+  onCreate,
 }: CategoryTabsProps): ReactElement {
   const { proUnlocked } = useSettings();
   const isMotionReduced = useReducedMotion();
@@ -50,50 +51,55 @@ export function CategoryTabs({
     setOffsets((current) => ({ ...current, [categoryId]: x }));
   }
 
-  return (
-    <View style={styles.row}>
-      <IconButton
-        icon="grid_view"
-        variant="round"
-        size={sizes.chip}
-        label={strings.library.allCategories}
-        onPress={onBrowse}
-        style={styles.browseButton}
+  function renderTab(category: CategorySummary): ReactElement {
+    return (
+      <Chip
+        key={category.id}
+        role="tab"
+        label={category.name}
+        icon={getCategoryIcon(category, proUnlocked)}
+        isSelected={category.id === selectedId}
+        onPress={() => onSelect(category.id)}
+        onLongPress={onLongPress && (() => onLongPress(category))}
+        longPressLabel={strings.library.categoryOptions}
+        onLayout={({ nativeEvent }) => recordOffset(category.id, nativeEvent.layout)}
+        style={styles.tab}
       />
-      <ScrollView
-        ref={scrollRef}
-        role="tablist"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
-        {categories.map((category) => (
-          <Chip
-            key={category.id}
-            role="tab"
-            label={category.name}
-            icon={getCategoryIcon(category, proUnlocked)}
-            isSelected={category.id === selectedId}
-            onPress={() => onSelect(category.id)}
-            onLongPress={onLongPress && (() => onLongPress(category))}
-            longPressLabel={strings.library.categoryOptions}
-            onLayout={({ nativeEvent }) => recordOffset(category.id, nativeEvent.layout)}
-            style={styles.tab}
-          />
-        ))}
-      </ScrollView>
-    </View>
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.tabs}
+    >
+      {categories.filter(({ bundled }) => !bundled).map(renderTab)}
+      {onCreate && (
+        <IconButton
+          icon="add"
+          variant="round"
+          size={sizes.chip}
+          label={strings.library.newCategory}
+          onPress={onCreate}
+          style={styles.createButton}
+        />
+      )}
+      {categories.filter(({ bundled }) => bundled).map(renderTab)}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 3, paddingBottom: spacing.xs },
-  browseButton: {
+  scrollView: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
+  tabs: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  createButton: {
     width: sizes.touchTarget,
-    height: sizes.touchTarget,
     justifyContent: "center",
-    marginLeft: spacing.lg - (sizes.touchTarget - sizes.chip) / 2,
+    marginHorizontal: (sizes.chip - sizes.touchTarget) / 2,
   },
-  tabs: { gap: spacing.sm, paddingRight: spacing.lg },
   tab: { flexShrink: 0, maxWidth: 240 },
 });

@@ -18,10 +18,11 @@ import { HelpButton } from "../help/HelpButton";
 import { useSettings } from "../settings/useSettings";
 import { CategoryBrowser } from "./CategoryBrowser";
 import { CategoryButtons } from "./CategoryButtons";
-import { CategoryEmptyState, openAddWizard } from "./CategoryEmptyState";
+import { CategoryEmptyState } from "./CategoryEmptyState";
 import { CategoryHeader } from "./CategoryHeader";
 import { CategoryLoader, type LoadedCategories } from "./CategoryLoader";
 import { CategoryTabs } from "./CategoryTabs";
+import { openAddWizard } from "./navigation";
 import { SelectionBar } from "./SelectionBar";
 import { useCategoryActions } from "./useCategoryActions";
 import { useSelection } from "./useSelection";
@@ -101,6 +102,11 @@ function LoadedLibraryScreen({ categories, category }: LoadedCategories): ReactE
         ) : (
           <>
             <IconButton
+              icon="grid_view"
+              label={text.allCategories}
+              onPress={() => setIsBrowserOpen(true)}
+            />
+            <IconButton
               icon="folder"
               label={text.watchedFolders}
               onPress={() => router.push("/folders")}
@@ -129,7 +135,7 @@ function LoadedLibraryScreen({ categories, category }: LoadedCategories): ReactE
         selectedId={category.id}
         onSelect={selectCategory}
         onLongPress={isSelecting ? undefined : categoryActions.openMenu}
-        onBrowse={() => setIsBrowserOpen(true)}
+        onCreate={categoryActions.create}
       />
       <WallpaperGrid
         scope={scope}

@@ -7,6 +7,8 @@ import { useRuntime } from "../../store/StoreProvider";
 import { useAction } from "../../ui/useAction";
 import { type SheetAction, useDialogs } from "../../ui/useDialogs";
 import { useSnackbar } from "../../ui/useSnackbar";
+import { getDownloadOffer } from "../downloads/downloadOffer";
+import { queueDownloads } from "../downloads/downloadQueue";
 import { uninstallCategory } from "../downloads/installation";
 import { getDownloadByteSize } from "../downloads/packCatalog";
 import { useFormat } from "../format/useFormat";
@@ -81,7 +83,11 @@ export function useCategoryActions(onCreated: (categoryId: string) => void): Cat
 
   const chooseCommand: CategoryCommand = async (category) => {
     const actions: (SheetAction<CategoryCommand> | false)[] = [
-      { value: promptCreation, label: text.newCategory, icon: "add" },
+      getDownloadOffer([category], [category.id]) !== null && {
+        value: async ({ id }) => queueDownloads(runtime, [id]),
+        label: strings.downloads.download,
+        icon: "download",
+      },
       !category.bundled && { value: promptRename, label: text.renameCategory, icon: "edit" },
       category.downloadState === "ready" &&
         category.bundled && {

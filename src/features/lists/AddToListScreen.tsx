@@ -7,6 +7,7 @@ import { appendListItems } from "../../storage/lists";
 import { listWallpaperIds } from "../../storage/wallpaperPages";
 import { useRuntime } from "../../store/StoreProvider";
 import { Button } from "../../ui/Button";
+import { IconButton } from "../../ui/IconButton";
 import { navigateBack } from "../../ui/navigateBack";
 import { Screen, useListContentStyle } from "../../ui/Screen";
 import { useAction } from "../../ui/useAction";
@@ -96,6 +97,13 @@ function WallpaperPicker({
       title={text.addTo(list.name)}
       body="list"
       backIcon="close"
+      actions={
+        <IconButton
+          icon="grid_view"
+          label={strings.library.allCategories}
+          onPress={() => setIsBrowserOpen(true)}
+        />
+      }
       footer={
         <Button
           label={text.addSelected(selection.ids.size)}
@@ -104,12 +112,7 @@ function WallpaperPicker({
         />
       }
     >
-      <CategoryTabs
-        categories={categories}
-        selectedId={category.id}
-        onSelect={onSelectCategory}
-        onBrowse={() => setIsBrowserOpen(true)}
-      />
+      <CategoryTabs categories={categories} selectedId={category.id} onSelect={onSelectCategory} />
       <WallpaperGrid
         scope={scope}
         renderCell={renderCell}
