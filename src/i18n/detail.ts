@@ -2,6 +2,9 @@ export const detail = {
   kinds: { static: "Still image", live: "Live wallpaper", video: "Video" },
   origins: { bundled: "Bundled", user: "Added by you", edited: "Edited copy" },
   fromDirectory: "From a folder",
+  inUse: "Your current wallpaper",
+  onHomeScreen: "On your home screen",
+  onLockScreen: "On your lock screen",
   pro: "Pro",
   hidden: "Hidden",
   previous: "Previous wallpaper",
@@ -30,6 +33,7 @@ export const detail = {
   editFailed: "Couldn't open the editor. Try again.",
   libraryFull: (maxCount: number): string =>
     `Your library is full: it holds ${maxCount.toLocaleString("en")} wallpapers. Delete some first.`,
+  goBack: "Go back",
   goneTitle: "This wallpaper is gone",
   goneMessage: "It's no longer in your library.",
   missingTitle: "Can't open this file",

@@ -1,22 +1,33 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Wallpaper } from "../../domain/wallpaper";
+import type { EngineStatus } from "../../engine/types";
 import { strings } from "../../i18n";
 import { useEngineStatusQuery } from "../../store/queries";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
-import { getCurrentLabel } from "../library/wallpaperLabels";
 import { describeClip } from "../video/formatClip";
 import type { WallpaperDetail } from "./queries";
 
 const text = strings.detail;
 
+/** Names the screens that show the wallpaper; null if none does. */
+function describeUse({ id, kind }: Wallpaper, { shownWallpaperIds }: EngineStatus): string | null {
+  const isOnHome = shownWallpaperIds.home === id;
+  const isOnLock = shownWallpaperIds.lock === id;
+  if (!isOnHome && !isOnLock) return null;
+  // The system picker does not report which screens it chose.
+  if (kind !== "static" || (isOnHome && isOnLock)) return text.inUse;
+  return isOnHome ? text.onHomeScreen : text.onLockScreen;
+}
+
 /** The title, type and source of a wallpaper, under tags for its status. */
 export function DetailCaption({ detail }: { detail: WallpaperDetail }): ReactElement {
   const { wallpaper, categoryName, clip, isLocked } = detail;
   const { data: status } = useEngineStatusQuery();
-  const currentLabel = getCurrentLabel(wallpaper.id, status);
+  const currentLabel = status && describeUse(wallpaper, status);
   const origin = wallpaper.watchedDirectoryId ? text.fromDirectory : text.origins[wallpaper.origin];
 
   return (

@@ -6,9 +6,11 @@ import type { Wallpaper } from "../../domain/wallpaper";
 import { strings } from "../../i18n";
 import { EmptyState } from "../../ui/EmptyState";
 import { navigateBack } from "../../ui/navigateBack";
+import { Surface } from "../../ui/palette";
 import { Thumbnail } from "../../ui/Thumbnail";
 import { radius } from "../../ui/tokens";
 import { HelpButton } from "../help/HelpButton";
+import { KIND_ICONS } from "../library/wallpaperLabels";
 import { DetailActions } from "./DetailActions";
 import { DetailCaption } from "./DetailCaption";
 import { NeighborPager } from "./NeighborPager";
@@ -70,7 +72,9 @@ export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps):
     if (isCurrent && !isUsable) {
       return (
         <View style={styles.centered}>
-          <UnusableNotice wallpaper={page} />
+          <Surface kind="dark">
+            <UnusableNotice wallpaper={page} />
+          </Surface>
         </View>
       );
     }
@@ -88,7 +92,7 @@ export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps):
               width={200}
               height={250}
               borderRadius={radius.sheet}
-              placeholderIcon="animation"
+              placeholderIcon={KIND_ICONS.live}
               style={styles.liveThumbnail}
             />
           </View>

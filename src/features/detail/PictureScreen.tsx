@@ -28,7 +28,6 @@ export function PictureScreen({
   const isMockupShown = isHeld || isPinned;
 
   const hold = Gesture.LongPress()
-    .withTestId("hold-picture")
     .runOnJS(true)
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(HOLD_MAX_DISTANCE)

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Wallpaper } from "../../domain/wallpaper";
+import { SkyGradient } from "../live/SkyGradient";
 import { VideoPreview } from "../video/VideoPreview";
 
 /** Live wallpapers offer only a small thumbnail, whose pixels would show at full size. */
@@ -26,9 +27,10 @@ export function WallpaperPicture({
     return <VideoPreview wallpaper={wallpaper} isPlaying={isPlaying} />;
 
   const isLive = wallpaper.kind === "live";
+  if (isLive && !wallpaper.thumbUri) return <SkyGradient style={styles.picture} />;
   return (
     <Image
-      source={isLive ? wallpaper.thumbUri || null : wallpaper.uri}
+      source={isLive ? wallpaper.thumbUri : wallpaper.uri}
       blurRadius={isLive ? LIVE_THUMBNAIL_BLUR_RADIUS : 0}
       accessibilityLabel=""
       contentFit="cover"

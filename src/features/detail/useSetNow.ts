@@ -56,7 +56,7 @@ export function useSetNow(): Action<[Wallpaper]> {
         showSnackbar({ message: text.alreadySet });
         break;
       case "failed":
-        showSnackbar({ message: text.setFailed });
+        showSnackbar({ message: strings.history.failures[result.failureCode] });
         break;
       case "nothingToShow":
         showSnackbar({ message: text.goneTitle });

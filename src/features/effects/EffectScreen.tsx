@@ -3,13 +3,10 @@ import { StyleSheet } from "react-native";
 
 import type { Wallpaper } from "../../domain/wallpaper";
 import { strings } from "../../i18n";
-import { common } from "../../i18n/common";
 import { Card } from "../../ui/Card";
-import { EmptyState } from "../../ui/EmptyState";
-import { navigateBack } from "../../ui/navigateBack";
 import { Text } from "../../ui/Text";
 import { getScrimColor, radius, SCRIM_OPACITY, spacing } from "../../ui/tokens";
-import { WallpaperScreen } from "../../ui/WallpaperScreen";
+import { NoticeScreen } from "../detail/NoticeScreen";
 import { PictureScreen } from "../detail/PictureScreen";
 import { WallpaperPicture } from "../detail/WallpaperPicture";
 import { HelpButton } from "../help/HelpButton";
@@ -38,19 +35,6 @@ function OriginalLabel({ draft }: { draft: EffectDraft }): ReactElement | null {
   );
 }
 
-export function EffectNotice({ title, message }: { title: string; message: string }): ReactElement {
-  return (
-    <WallpaperScreen backIcon="close" background={null}>
-      <EmptyState
-        icon="hide_image"
-        title={title}
-        message={message}
-        action={{ label: common.ok, onPress: navigateBack }}
-      />
-    </WallpaperScreen>
-  );
-}
-
 /** The live preview of a draft on a still image, under the controls. */
 export function EffectScreen({
   wallpaper,
@@ -61,7 +45,13 @@ export function EffectScreen({
 }: EffectScreenProps): ReactElement {
   const preview = usePreviewImage(wallpaper);
   if (preview.status === "failed") {
-    return <EffectNotice title={text.decodeFailedTitle} message={text.decodeFailedMessage} />;
+    return (
+      <NoticeScreen
+        icon="broken_image"
+        title={text.decodeFailedTitle}
+        message={text.decodeFailedMessage}
+      />
+    );
   }
   return (
     <PictureScreen

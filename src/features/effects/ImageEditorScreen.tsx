@@ -12,11 +12,12 @@ import { playHaptic } from "../../ui/haptics";
 import { useAction } from "../../ui/useAction";
 import { useDiscardGuard } from "../../ui/useDiscardGuard";
 import { useSnackbar } from "../../ui/useSnackbar";
+import { NoticeScreen } from "../detail/NoticeScreen";
 import { WallpaperFallback } from "../detail/WallpaperFallback";
 import { useRequireProFor } from "../lists/useRequireProFor";
 import { EffectControls } from "./EffectControls";
 import { areEffectsEqual, createEffectDraft, useDraftSelector } from "./effectDraft";
-import { EffectNotice, EffectScreen } from "./EffectScreen";
+import { EffectScreen } from "./EffectScreen";
 import { saveEditedCopy } from "./saveEditedCopy";
 
 const text = strings.editor;
@@ -66,7 +67,13 @@ export function ImageEditorScreen({ wallpaperId }: { wallpaperId: string }): Rea
   const wallpaper = query.data;
   if (!wallpaper) return <WallpaperFallback query={query} />;
   if (wallpaper.kind !== "static") {
-    return <EffectNotice title={text.notEditableTitle} message={text.notEditableMessage} />;
+    return (
+      <NoticeScreen
+        icon="edit_off"
+        title={text.notEditableTitle}
+        message={text.notEditableMessage}
+      />
+    );
   }
   return <ImageEditor key={wallpaper.uri} wallpaper={wallpaper} />;
 }

@@ -31,26 +31,32 @@ interface PanelProps {
   draft: EffectDraft;
 }
 
-/** Reads the draft once: a value that is fed back during a drag makes the native thumb jump. */
+/** Its position counts steps from the minimum, and its label counts them from the neutral value. */
 function EffectSlider({ draft, tool }: PanelProps & { tool: SliderTool }): ReactElement {
-  const { minimumValue, maximumValue, stepsPerUnit } = SLIDER_SCALES[tool];
-  const neutralValue = NEUTRAL_EFFECTS[tool];
-  const [initialValue] = useState(() =>
-    Math.round((draft.getState().effects[tool] - neutralValue) * stepsPerUnit),
-  );
+  const { minValue, maxValue, stepsPerUnit } = SLIDER_SCALES[tool];
+  const toPosition = (value: number): number => Math.round((value - minValue) * stepsPerUnit);
+  const toValue = (position: number): number =>
+    (Math.round(position) + minValue * stepsPerUnit) / stepsPerUnit;
+  const neutralPosition = toPosition(NEUTRAL_EFFECTS[tool]);
+  // Read once: a position that is fed back during a drag makes the native thumb jump.
+  const [initialPosition] = useState(() => toPosition(draft.getState().effects[tool]));
+
+  function formatPosition(position: number): string {
+    const stepCount = Math.round(position) - neutralPosition;
+    return neutralPosition > 0 && stepCount > 0 ? `+${stepCount}` : String(stepCount);
+  }
+
   return (
     <Slider
       variant="capsule"
       label={text.tools[tool]}
       icon={TOOL_ICONS[tool]}
-      value={initialValue}
-      minimumValue={minimumValue}
-      maximumValue={maximumValue}
+      value={initialPosition}
+      minimumValue={0}
+      maximumValue={toPosition(maxValue)}
       step={1}
-      formatValue={(value) => (minimumValue < 0 && value > 0 ? `+${value}` : String(value))}
-      onValueChange={(value) =>
-        draft.updateEffects({ [tool]: neutralValue + Math.round(value) / stepsPerUnit })
-      }
+      formatValue={formatPosition}
+      onValueChange={(position) => draft.updateEffects({ [tool]: toValue(position) })}
     />
   );
 }

@@ -13,23 +13,22 @@ export const TOOL_ICONS = {
   blur: "blur_on",
   vignette: "vignette",
   tint: "colorize",
-  grayscale: "filter_b_and_w",
+  grayscale: "invert_colors_off",
 } as const satisfies Record<Tool, IconName>;
 
 export const TOOLS = Object.keys(TOOL_ICONS) as Tool[];
 
-/** A slider shows whole numbers, and 0 is the neutral value of every effect. */
 interface SliderScale {
-  minimumValue: number;
-  maximumValue: number;
+  minValue: number;
+  maxValue: number;
   /** The number of slider steps in one unit of the effect. */
   stepsPerUnit: number;
 }
 
 export const SLIDER_SCALES: Record<SliderTool, SliderScale> = {
-  brightness: { minimumValue: -100, maximumValue: 100, stepsPerUnit: 100 },
-  contrast: { minimumValue: -100, maximumValue: 100, stepsPerUnit: 100 },
-  saturation: { minimumValue: -100, maximumValue: 100, stepsPerUnit: 100 },
-  blur: { minimumValue: 0, maximumValue: 25, stepsPerUnit: 1 },
-  vignette: { minimumValue: 0, maximumValue: 100, stepsPerUnit: 100 },
+  brightness: { minValue: -1, maxValue: 1, stepsPerUnit: 100 },
+  contrast: { minValue: -1, maxValue: 1, stepsPerUnit: 100 },
+  saturation: { minValue: 0, maxValue: 2, stepsPerUnit: 100 },
+  blur: { minValue: 0, maxValue: 25, stepsPerUnit: 1 },
+  vignette: { minValue: 0, maxValue: 1, stepsPerUnit: 100 },
 };

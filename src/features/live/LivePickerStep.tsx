@@ -13,6 +13,7 @@ import { Thumbnail } from "../../ui/Thumbnail";
 import { radius, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
 import { useAction } from "../../ui/useAction";
+import { KIND_ICONS } from "../library/wallpaperLabels";
 import { type LiveWallpaperChoice, useLiveWallpaperChoicesQuery } from "./queries";
 
 const text = strings.live.picker;
@@ -42,7 +43,7 @@ function ChoiceTile({
       <Thumbnail
         source={thumbnailUri}
         borderRadius={radius.card}
-        placeholderIcon="animation"
+        placeholderIcon={KIND_ICONS.live}
         badge={isAdded ? "check" : undefined}
         style={styles.thumbnail}
       />
@@ -70,7 +71,7 @@ export function LivePickerStep({ onSelect, onChooseVideo }: LivePickerStepProps)
   if (choices.length === 0) {
     return (
       <EmptyState
-        icon="animation"
+        icon={KIND_ICONS.live}
         title={text.emptyTitle}
         message={text.emptyMessage}
         action={{ label: text.makeFromVideo, icon: "movie", onPress: onChooseVideo }}

@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,20 +6,13 @@ import { Icon } from "../../ui/Icon";
 import { Surface, usePalette } from "../../ui/palette";
 import { Text } from "../../ui/Text";
 import { radius, spacing, wallpaperPalette } from "../../ui/tokens";
-
-const SKY_COLORS = ["#1B1650", "#5443B8", "#E2709A", "#FFB872"] as const;
+import { SkyGradient } from "./SkyGradient";
 
 /** The bottom of the system picker, with a tap on its one button. */
 export function PickerIllustration({ isGranted }: { isGranted: boolean }): ReactElement {
   const palette = usePalette();
   return (
-    <LinearGradient
-      aria-hidden
-      colors={SKY_COLORS}
-      start={{ x: 0.1, y: 0 }}
-      end={{ x: 0.9, y: 1 }}
-      style={styles.picker}
-    >
+    <SkyGradient aria-hidden style={styles.picker}>
       <View style={styles.outerRipple}>
         <View style={styles.innerRipple}>
           <Surface kind="wallpaper">
@@ -35,7 +27,7 @@ export function PickerIllustration({ isGranted }: { isGranted: boolean }): React
           <Icon name={isGranted ? "check" : "touch_app"} color={isGranted ? "success" : "accent"} />
         </View>
       </View>
-    </LinearGradient>
+    </SkyGradient>
   );
 }
 

@@ -7,13 +7,12 @@ import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
 import type { PickedVideo } from "../../services/media";
 import { Button } from "../../ui/Button";
-import { EmptyState } from "../../ui/EmptyState";
 import { playHaptic } from "../../ui/haptics";
 import { IconButton } from "../../ui/IconButton";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { Text } from "../../ui/Text";
 import { sizes, spacing } from "../../ui/tokens";
-import { WallpaperScreen } from "../../ui/WallpaperScreen";
+import { NoticeScreen } from "../detail/NoticeScreen";
 import { PictureScreen } from "../detail/PictureScreen";
 import { type ClipSettings, createDefaultClipSettings } from "./clipSettings";
 import { formatClipDuration, formatTimestamp } from "./formatClip";
@@ -57,14 +56,13 @@ export function VideoTrimStep({
 
   if (hasFailed) {
     return (
-      <WallpaperScreen background={null} onBack={onBack}>
-        <EmptyState
-          icon="videocam_off"
-          title={strings.video.playbackFailedTitle}
-          message={strings.video.playbackFailedMessage}
-          action={{ label: strings.video.chooseAnother, onPress: onBack }}
-        />
-      </WallpaperScreen>
+      <NoticeScreen
+        icon="videocam_off"
+        title={strings.video.playbackFailedTitle}
+        message={strings.video.playbackFailedMessage}
+        backLabel={strings.video.chooseAnother}
+        onBack={onBack}
+      />
     );
   }
 
