@@ -9,7 +9,13 @@ async function runPreview(): Promise<void> {
   const packServer = await servePack();
   const expo = spawnPreviewCli(["start", "--web", "--localhost", ...process.argv.slice(2)], {
     stdio: "inherit",
-    env: { EXPO_PUBLIC_PACK_URL: packServer.url },
+    env: {
+      // Metro cannot serve a lazy bundle from outside the project root, as src/ is to dev/.
+      EXPO_NO_METRO_LAZY: "1",
+      // The root's tsconfig.json covers dev/.
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
+      EXPO_PUBLIC_PACK_URL: packServer.url,
+    },
   });
   for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => expo.kill(signal));
   await once(expo, "exit");
