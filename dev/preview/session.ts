@@ -1,4 +1,5 @@
 import { createApp } from "../../src/createApp";
+import { HouseAd } from "../../src/features/ads/HouseAd";
 import type { AppComponents } from "../../src/services/components";
 import { createHttpAssetSource } from "../../src/services/httpAssetSource";
 import type { PermissionName, PermissionStatus } from "../../src/services/phone";
@@ -12,7 +13,12 @@ import { loadBrowserPlatform } from "./browser/browserPlatform";
 import { openFileCache } from "./browser/fileCache";
 import { openPersistence } from "./persistence";
 
-const COMPONENTS: AppComponents = { Ad: PlaceholderAd, Pager: WebPager, TimePicker: WebTimePicker };
+const COMPONENTS: AppComponents = {
+  // Screenshots show the ad that a phone draws.
+  Ad: window.scriptedOptions ? HouseAd : PlaceholderAd,
+  Pager: WebPager,
+  TimePicker: WebTimePicker,
+};
 
 type App = ReturnType<typeof createApp>;
 

@@ -3,6 +3,7 @@ import { type ReactNode, useSyncExternalStore } from "react";
 import { createRoot } from "react-dom/client";
 
 import { PANEL_ELEMENT_ID } from "./frameHost";
+import { addLiveThumbnails } from "./liveThumbnails";
 import { createPageApi } from "./pageApi";
 import { Panel } from "./panel/Panel";
 import { addGallerySamples } from "./samples";
@@ -40,6 +41,7 @@ function renderInto(parent: Element, content: ReactNode): void {
 
 export async function startPreview(): Promise<void> {
   const session = await createSession();
+  await addLiveThumbnails(session.phone);
   session.state.foregroundApp = session.phone.getApp();
   followColorScheme(session);
   registerRootComponent(() => <ForegroundApp session={session} />);

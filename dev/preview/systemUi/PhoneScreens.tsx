@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import type { FakePhone } from "../../fakePhone";
 import type { ShownContent } from "../../fakes/systemWallpaper";
+import { HUE_STEP_DEGREES } from "../liveThumbnails";
 import type { Session } from "../session";
 import { MaterialSymbol } from "./MaterialSymbol";
 
@@ -21,7 +22,7 @@ export function Wallpaper({
   const { installed, ownContent } = phone.live.state;
   const installedIndex = installed.findIndex(({ component }) => component === content.component);
   if (installedIndex >= 0 || !ownContent) {
-    const filter = `hue-rotate(${installedIndex * 130}deg)`;
+    const filter = `hue-rotate(${installedIndex * HUE_STEP_DEGREES}deg)`;
     return <div className="wallpaper live-wallpaper" style={{ filter }} />;
   }
   if (ownContent.kind === "static")

@@ -44,6 +44,11 @@ body > div[style*="safe-area-inset-top"] {
   padding: var(--status-bar-height) 0 var(--gesture-bar-height) !important;
 }
 
+/* Android's sheet pads itself for the gesture bar. */
+[data-vaul-drawer] {
+  padding-bottom: var(--gesture-bar-height) !important;
+}
+
 /* Android draws no scroll bars at rest, and a larger switch than @expo/ui does on the web. */
 body:not(.frame-host) * {
   scrollbar-width: none;
