@@ -52,10 +52,10 @@ export const permissions = {
   },
 
   needs: {
-    location: { title: "Weather and sun rules need a location", action: "Set" },
+    location: { title: "No location for this theme", action: "Set" },
     accessibility: { title: "Live wallpapers need accessibility access", action: "Turn on" },
-    weather: { title: "No weather yet, so its rules are skipped", action: "Retry" },
-    recentWeather: { title: "Weather is too old, so its rules are skipped", action: "Retry" },
+    weather: { title: "No weather report yet", action: "Retry" },
+    recentWeather: { title: "Weather is over 6 hours old", action: "Retry" },
     notifications: { title: "Next and Pause need notifications", action: "Allow" },
     battery: {
       title: "Your phone is delaying changes",

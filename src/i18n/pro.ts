@@ -35,7 +35,7 @@ export const pro = {
   },
   ad: {
     tag: "Ad",
-    message: "More themes and art, no ads",
-    label: "Ad: Wallvane Pro. More themes and art, no ads.",
+    message: "More art, more themes",
+    label: "Ad: Wallvane Pro. More art, more themes.",
   },
 };

@@ -117,6 +117,16 @@ describe("listMissingNeeds", () => {
     expect(await listMissingNeeds(runtime)).toEqual(["recentWeather"]);
   });
 
+  test("names the battery after repeated late alarms", async () => {
+    await runtime.engine.activateTheme("time-of-day");
+    phone.alarms.state.delayMs = 2 * HOUR_MS;
+    await phone.turnScreenOff();
+
+    await phone.advanceBy(48 * HOUR_MS);
+
+    expect(await listMissingNeeds(runtime)).toEqual(["battery"]);
+  });
+
   test("orders a refused service, notifications and a missing sensor by severity", async () => {
     phone.triggerService.state.isStartRefused = true;
     phone.device.hasAccelerometer = false;

@@ -49,7 +49,7 @@ export const scenes: Scene[] = [
         await phone.setPermission("location", "granted");
         await runtime.engine.activateTheme("weather");
       });
-      await page.getByText(/^No weather yet/).waitFor();
+      await page.getByText("No weather report yet").waitFor();
     },
   },
   { name: "needs-collapsed", arrange: activateThemeWithManyNeeds },
