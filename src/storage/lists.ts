@@ -20,10 +20,14 @@ export interface ListItem {
 
 /** In creation order. */
 export function listLists(database: Database): ListSummary[] {
+  // Subtracting the few hidden wallpapers avoids a join for every item of a long list.
   return database.getAll(
-    `SELECT id, name, mode, (
-       SELECT count(*) FROM list_items CROSS JOIN wallpapers ON wallpapers.id = wallpaper_id
-       WHERE list_id = lists.id AND hidden = 0) AS itemCount
+    `SELECT id, name, mode,
+       (SELECT count(*) FROM list_items WHERE list_id = lists.id) - (
+         SELECT count(*) FROM categories
+         CROSS JOIN wallpapers ON category_id = categories.id AND hidden = 1
+         CROSS JOIN list_items ON wallpaper_id = wallpapers.id AND list_id = lists.id
+       ) AS itemCount
      FROM lists ORDER BY rowid`,
   );
 }
@@ -43,7 +47,7 @@ export function insertList(database: Database, { id, name, mode }: ListHeader): 
   );
 }
 
-/** Appends the wallpapers that the list lacks, and returns their count. */
+/** Appends the existing wallpapers that the list lacks, and returns their count. */
 export function appendListItems(
   database: Database,
   listId: string,
@@ -56,7 +60,7 @@ export function appendListItems(
        SELECT ?1, value, key + 1 + max(
          (SELECT cursor FROM lists WHERE id = ?1),
          coalesce((SELECT max(position) FROM list_items WHERE list_id = ?1), 0))
-       FROM json_each(?2) WHERE true
+       FROM json_each(?2) WHERE EXISTS (SELECT 1 FROM wallpapers WHERE wallpapers.id = value)
        ON CONFLICT DO NOTHING`,
       [listId, JSON.stringify(wallpaperIds)],
     ),

@@ -13,10 +13,10 @@ import { DownloadControls } from "./DownloadControls";
 import { getCategoryCover, getDownloadByteSize } from "./packCatalog";
 
 const COVER_SIZE = { width: 100, height: 180 };
-/** Blank cards behind the cover, outermost first, which suggest the rest of the category. */
-const STACK_TRANSFORMS = [-2, 2, -1, 1].map((step) => [
-  { translateX: step * 46 },
-  { scale: 1 - Math.abs(step) * 0.14 },
+/** Blank cards on both sides of the cover, which suggest the rest of the category. */
+const BLANK_CARD_TRANSFORMS = [-1, 1].flatMap((side) => [
+  [{ translateX: side * 100 }, { scale: 0.84 }],
+  [{ translateX: side * 184 }, { scale: 0.68 }],
 ]);
 
 /** Stands for a bundled category that is not downloaded: its cover, count, size and controls. */
@@ -28,8 +28,8 @@ export function DownloadCard({ category }: { category: Category }): ReactElement
     <Card>
       <View style={styles.hero}>
         <Image source={cover} blurRadius={24} accessibilityLabel="" style={styles.backdrop} />
-        {STACK_TRANSFORMS.map((transform, index) => (
-          <View key={index} style={[styles.stackedCard, { transform }]} />
+        {BLANK_CARD_TRANSFORMS.map((transform, index) => (
+          <View key={index} style={[styles.blankCard, { transform }]} />
         ))}
         <Thumbnail source={cover} {...COVER_SIZE} borderRadius={radius.tile} style={styles.cover} />
       </View>
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   // Extends past the bounds, because a blur fades at the image's edges.
   backdrop: { position: "absolute", inset: -spacing.xxl },
   cover: { borderRadius: radius.tile, boxShadow: "0 4px 16px rgba(0, 0, 0, 0.4)" },
-  stackedCard: {
+  blankCard: {
     ...COVER_SIZE,
     position: "absolute",
     borderRadius: radius.tile,

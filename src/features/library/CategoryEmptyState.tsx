@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { LIVE_CATEGORY_ID } from "../../domain/category";
 import { strings } from "../../i18n";
@@ -37,6 +38,11 @@ export function CategoryEmptyState({
       message={category.id === LIVE_CATEGORY_ID ? text.emptyLiveMessage : text.emptyMessage}
       action={{ label: text.addWallpapers, icon: "add", onPress: () => openAddWizard(category) }}
       secondaryAction={{ label: text.browseCollection, onPress: onBrowse }}
+      style={styles.emptyState}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { paddingTop: 0 },
+});

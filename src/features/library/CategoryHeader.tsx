@@ -44,7 +44,6 @@ export function CategoryHeader({ category, children }: CategoryHeaderProps): Rea
 
 const styles = StyleSheet.create({
   toolbar: {
-    minHeight: sizes.touchTarget,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -54,5 +53,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   count: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.sm },
-  buttons: { flexDirection: "row", alignItems: "center" },
+  buttons: { minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center" },
 });

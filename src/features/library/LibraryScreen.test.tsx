@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { addPhotoList } from "../../../dev/node/samplePhotos";
-import { addTheme } from "../../../dev/sampleData";
+import { addList, addTheme } from "../../../dev/sampleData";
 import { addBulkWallpapers } from "../../../test/support/largeCategory";
 import { renderApp, type RenderedApp } from "../../../test/support/renderApp";
 import { createTestRuntime } from "../../../test/support/testRuntime";
@@ -105,6 +105,19 @@ it("names the rules that read a category before deleting it", async () => {
   await press("Delete category");
 
   expect(screen.getByText(/will be deleted too:.*Summer: Always/s)).toBeOnTheScreen();
+});
+
+it("returns to Lists after deleting a list", async () => {
+  const app = await renderApp("/lists");
+  await app.perform(() => addList(app.runtime, "trip", [], { name: "Trip" }));
+  await app.press(/^Trip, /);
+
+  await app.press("Options for Trip");
+  await app.press("Delete list");
+  await app.press("Delete");
+
+  expect(app.getPathname()).toBe("/lists");
+  expect(screen.queryByText("Trip")).toBeNull();
 });
 
 it("undoes the removal of a list item", async () => {

@@ -46,8 +46,11 @@ function LoadedLibraryScreen({ categories, category }: LoadedCategories): ReactE
   const [isSelecting, setIsSelecting] = useState(false);
   const [isBrowserOpen, setIsBrowserOpen] = useState(false);
   const categoryActions = useCategoryActions(selectCategory);
-  // An empty user category has the same action in its empty state.
-  const hasFloatingButton = !isSelecting && (category.bundled || category.visibleCount > 0);
+  // Otherwise the main action is in the download card or in the empty state.
+  const isPopulated = category.bundled
+    ? category.downloadState === "ready"
+    : category.visibleCount > 0;
+  const hasFloatingButton = isPopulated && !isSelecting;
   const contentStyle = useListContentStyle({ hasFooter: isSelecting, hasFloatingButton });
   const scope = { categoryId: category.id, isHidden: false };
   const isAllSelected = selection.ids.size >= category.visibleCount;

@@ -18,6 +18,7 @@ interface ListCardProps {
 
 export function ListCard({ list, onOpenMenu }: ListCardProps): ReactElement {
   const summary = strings.lists.summary(list.itemCount, list.mode);
+  const hasPictures = list.thumbnails.length > 0;
   return (
     <Card>
       <Touchable
@@ -25,8 +26,13 @@ export function ListCard({ list, onOpenMenu }: ListCardProps): ReactElement {
         onPress={() => router.push(`/lists/${list.sourceId}`)}
         onLongPress={() => onOpenMenu(list)}
       >
-        <ThumbnailCollage sources={list.thumbnails} height={148} />
-        <Row title={list.name} subtitle={summary} style={styles.row} />
+        {hasPictures && <ThumbnailCollage sources={list.thumbnails} height={148} />}
+        <Row
+          title={list.name}
+          subtitle={summary}
+          icon={hasPictures ? undefined : "playlist_add"}
+          style={styles.row}
+        />
       </Touchable>
       <IconButton
         icon="more_vert"

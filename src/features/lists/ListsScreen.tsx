@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { STARTER_LIST_ID } from "../../domain/list";
 import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
+import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { ErrorState } from "../../ui/ErrorState";
-import { FloatingButton } from "../../ui/FloatingButton";
 import { LoadingState } from "../../ui/LoadingState";
 import { Screen } from "../../ui/Screen";
 import { useAction } from "../../ui/useAction";
@@ -31,7 +31,7 @@ export function ListsScreen(): ReactElement {
     <Screen
       title={text.title}
       actions={<HelpButton topic="lists" />}
-      floatingButton={<FloatingButton label={text.newList} onPress={create.run} />}
+      footer={<Button icon="add" label={text.newList} onPress={create.run} />}
     >
       {isLoading && <LoadingState />}
       {isError && <ErrorState onRetry={reload.run} />}

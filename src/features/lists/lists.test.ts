@@ -6,6 +6,7 @@ import type { Database } from "../../storage/database";
 import {
   appendListItems,
   type ListItem,
+  listLists,
   moveListItem,
   removeListItem,
   restoreListItem,
@@ -13,6 +14,7 @@ import {
 } from "../../storage/lists";
 import { getTheme } from "../../storage/themes";
 import { listWallpaperIds } from "../../storage/wallpaperPages";
+import { setWallpapersHidden } from "../../storage/wallpapers";
 import type { Runtime } from "../../store/runtime";
 import { addToFavourites } from "./listOperations";
 
@@ -69,6 +71,16 @@ it("restores a removed item before one that has taken its position", () => {
 it("appends only the wallpapers that the list lacks", () => {
   expect(appendListItems(database, "trip", ["bulk-2", "bulk-5"])).toBe(1);
   expect(getOrder()).toBe("1 2 3 4 5");
+});
+
+it("skips a wallpaper that was deleted after it was selected", () => {
+  expect(appendListItems(database, "trip", ["deleted", "bulk-5"])).toBe(1);
+});
+
+it("does not count hidden wallpapers", () => {
+  setWallpapersHidden(database, ["bulk-2", "bulk-5"], true);
+
+  expect(listLists(database).find(({ id }) => id === "trip")?.itemCount).toBe(3);
 });
 
 it("applies a new mode to the rules that read the list, and to no other", () => {

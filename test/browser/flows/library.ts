@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import type { Locator, Page } from "playwright-core";
 
 import type { Flow } from "../../../tools/driver/types";
+import { INSERT_BULK_WALLPAPERS } from "../../support/largeCategory";
 import { FIXTURE_FILE_COUNT, startPackServer } from "../../support/packServer";
 
 function getButton(page: Page, name: string | RegExp): Locator {
@@ -79,7 +80,10 @@ export const flows: Flow[] = [
   {
     name: "loads further pages while a category scrolls",
     async run({ page, open, evaluate, waitUntilStable }) {
-      await evaluate(({ samples }) => samples.addPhotos("photo", 100, { missing: true }));
+      await evaluate(({ runtime }, sql) => {
+        const { database } = runtime.storage;
+        database.transact(["wallpapers", "categories"], () => database.run(sql, [200]));
+      }, INSERT_BULK_WALLPAPERS);
       await open("/library");
       const oldestPhoto = getButton(page, /^Photo 1,/);
 
