@@ -33,6 +33,11 @@ export function getFileName(uri: string): string {
   return decodeURIComponent(uri.replace(/\/$/, "").replace(/.*\//, ""));
 }
 
+/** The inverse of `getFileUri` and `getDirectoryUri`. */
+export function getSharedPath(disk: FakeDisk, uri: string): string {
+  return decodeURIComponent(uri.slice(disk.roots.shared.length).replace(/\/$/, ""));
+}
+
 export function createFakeSharedStorage(
   context: FakeContext,
   disk: FakeDisk,

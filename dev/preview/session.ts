@@ -46,6 +46,8 @@ export interface Session {
   update(): void;
   /** Runs a control of the phone, and updates before and after it has finished. */
   run(action: () => unknown): void;
+  /** Also resumes the app if the lock screen covered it. */
+  unlock(): Promise<void>;
   openApp(): void;
   /** Also kills the process. */
   closeApp(): void;
@@ -107,8 +109,12 @@ export async function createSession(): Promise<Session> {
       Promise.resolve(action()).then(update, reportError);
       update();
     },
+    async unlock() {
+      const isAppCovered = phone.device.isLocked && state.foregroundApp !== null;
+      await phone.unlock();
+      if (isAppCovered) await phone.resumeApp();
+    },
     openApp() {
-      window.history.replaceState(null, "", "/");
       state.foregroundApp = phone.getApp();
     },
     closeApp() {

@@ -1,15 +1,11 @@
 import type { ReactNode } from "react";
 
+import { setFrameColorScheme } from "../frameHost";
 import type { Session } from "../session";
 import { ControlButton, ControlGroup, ControlSlider } from "./controls";
 
 /** The light slider is logarithmic. */
 const LIGHT_STEPS_PER_DECADE = 10;
-
-/** An iframe's `prefers-color-scheme` follows the `color-scheme` of its element. */
-function setColorScheme(isDark: boolean): void {
-  window.frameElement?.setAttribute("style", `color-scheme: ${isDark ? "dark" : "light"}`);
-}
 
 export function DeviceControls({ session }: { session: Session }): ReactNode {
   const { phone } = session;
@@ -28,7 +24,7 @@ export function DeviceControls({ session }: { session: Session }): ReactNode {
         <ControlButton
           symbol="lock_open"
           label="Unlock"
-          onPress={() => session.run(() => phone.unlock())}
+          onPress={() => session.run(() => session.unlock())}
         />
         <ControlButton
           symbol="vibration"
@@ -47,7 +43,7 @@ export function DeviceControls({ session }: { session: Session }): ReactNode {
           symbol="dark_mode"
           label="Dark"
           isOn={device.isDarkMode}
-          onPress={() => setColorScheme(!device.isDarkMode)}
+          onPress={() => setFrameColorScheme(device.isDarkMode ? "light" : "dark")}
         />
         <ControlButton
           symbol="wifi"

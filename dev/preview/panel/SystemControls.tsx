@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import type { PermissionStatus } from "../../../src/services/phone";
 import type { BillingOutcome } from "../../fakeBilling";
+import { getSharedPath } from "../../fakes/sharedStorage";
 import { addGalleryPhotos, CAMERA_DIRECTORY } from "../samples";
 import type { Session } from "../session";
 import { PERMISSION_LABELS, PERMISSION_NAMES } from "../systemUi/permissionLabels";
@@ -76,8 +77,14 @@ export function BillingControls({ session }: { session: Session }): ReactNode {
 export function SystemControls({ session }: { session: Session }): ReactNode {
   const { phone } = session;
 
+  const [photoDirectory, setPhotoDirectory] = useState(CAMERA_DIRECTORY);
+  const grantedDirectories = phone.sharedStorage.state.grantedTreeUris.map((uri) =>
+    getSharedPath(phone.disk, uri),
+  );
+  const directories = [CAMERA_DIRECTORY, photoDirectory, ...grantedDirectories];
+
   async function takePhoto(): Promise<void> {
-    await addGalleryPhotos(phone, CAMERA_DIRECTORY, 1);
+    await addGalleryPhotos(phone, photoDirectory, 1);
     await phone.sharedStorage.reportMediaChange();
   }
 
@@ -93,9 +100,15 @@ export function SystemControls({ session }: { session: Session }): ReactNode {
 
   return (
     <ControlGroup title="System">
+      <ControlSelect
+        label="Photos go to"
+        value={photoDirectory}
+        optionLabels={Object.fromEntries(directories.map((path) => [path, path]))}
+        onChange={setPhotoDirectory}
+      />
       <ControlButton
         symbol="photo_camera"
-        label={`Take a photo into ${CAMERA_DIRECTORY}`}
+        label="Take a photo"
         onPress={() => session.run(takePhoto)}
       />
       <div className="control-row">

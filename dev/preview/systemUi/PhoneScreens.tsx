@@ -71,7 +71,7 @@ export function LockScreen({ session }: { session: Session }): ReactNode {
         type="button"
         className="lock-button"
         aria-label="Unlock with a fingerprint"
-        onClick={() => session.run(() => phone.unlock())}
+        onClick={() => session.run(() => session.unlock())}
       >
         <MaterialSymbol name="fingerprint" />
       </button>

@@ -1,5 +1,6 @@
 import type { FakePhone } from "../../fakePhone";
 import type { PickerAnswers, PickerKind } from "../../fakes/pickers";
+import { getSharedPath } from "../../fakes/sharedStorage";
 import { detectImageType } from "../browser/canvasCodec";
 import { readVideoMetadata } from "../browser/video";
 
@@ -8,7 +9,7 @@ const IMPORT_DIRECTORY = "Computer";
 /** Returns the paths in the phone's shared storage that a picker offers. */
 export function listChoices({ disk }: FakePhone, kind: PickerKind): string[] {
   const files = disk.listUris(disk.roots.shared).map((uri) => ({
-    path: decodeURIComponent(uri.slice(disk.roots.shared.length)),
+    path: getSharedPath(disk, uri),
     isPhoto: detectImageType(disk.get(uri)?.bytes ?? new Uint8Array()) !== null,
     isVideo: /\.(mp4|m4v|mov|webm)$/i.test(uri),
   }));
