@@ -84,7 +84,7 @@ export const rules = {
   triggers: {
     unlock: "On unlock",
     shake: "On shake",
-    none: "When the rule starts",
+    none: "At the start",
     note: "The wallpaper also changes as soon as this rule starts to apply.",
     summary: (order: string, triggers: string): string => `${order} · ${triggers}`,
   },

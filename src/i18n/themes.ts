@@ -80,7 +80,7 @@ export const themes = {
 
   editor: {
     title: "Edit theme",
-    namePlaceholder: "My sky",
+    namePlaceholder: "For example, My sky",
     nameRequired: "Give the theme a name.",
     checkName: "The theme isn't saved yet. Check its name.",
     showOn: "Show on",
@@ -93,7 +93,7 @@ export const themes = {
     activeNeedsRule: "The active theme needs at least one rule.",
     tooManyRules: (maxCount: number): string =>
       `A theme can have up to ${maxCount} rules. Delete one to add another.`,
-    unreachable: "Never applies: an Always rule is above it",
+    unreachable: "Never applies: Always is above it",
     missingInputs: {
       location: "Off until you set a location",
       lightSensor: "Never applies: no light sensor",
@@ -110,7 +110,6 @@ export const themes = {
   },
 
   trial: {
-    heading: "Trying",
     title: "Try a theme",
     unlock: "Unlock with Pro",
     timeOfDay: "Time of day",
@@ -120,7 +119,8 @@ export const themes = {
     noMatchMessage: "The wallpaper would stay as it is.",
     sourceEmpty: (sourceName: string): string => `${sourceName} has no wallpapers yet`,
     sourceEmptyMessage: "Add some in the Library, and they show here.",
+    liveSourceEmptyMessage: "You choose a live wallpaper or a video when you activate the theme.",
     noRulesMessage: "Add a rule, then try the theme.",
-    assumedSun: "Without a location, the sun is shown from about 6 in the morning to 6 at night.",
+    assumedSun: "Without a location, sunrise and sunset are a guess.",
   },
 };

@@ -94,6 +94,7 @@ export function ConditionSection({
                     if (option.type !== type) onChange(option);
                     onChoosingTypeChange(false);
                   }}
+                  style={styles.chip}
                 />
               ))}
             </ChipGroup>
@@ -119,4 +120,7 @@ export function ConditionSection({
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+  error: { paddingHorizontal: spacing.lg },
+});

@@ -26,7 +26,7 @@ import { useLiveReadings } from "./useLiveReadings";
 const text = strings.rules;
 
 /** The share of the window's height that stays free for the wallpaper. */
-const PICTURE_HEIGHT_SHARE = 0.17;
+const PICTURE_HEIGHT_SHARE = 0.14;
 
 export interface RuleSheetProps {
   initialRule: Rule;
@@ -80,7 +80,9 @@ export function RuleSheet({
   return (
     <View style={styles.backdrop}>
       {isFocused && <StatusBar style="light" />}
-      <RulePicture rule={rule} sources={sources} />
+      <View style={styles.picture}>
+        <RulePicture rule={rule} sources={sources} />
+      </View>
       <Sheet
         isOpen={isFocused}
         isDirty={JSON.stringify(rule) !== JSON.stringify(initialRule)}
@@ -135,7 +137,14 @@ export function RuleSheet({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: "absolute", inset: 0, backgroundColor: wallpaperPalette.background },
+  backdrop: {
+    position: "absolute",
+    inset: 0,
+    overflow: "hidden",
+    backgroundColor: wallpaperPalette.background,
+  },
+  // Raised, so that the strip above the sheet shows the subject and not the empty sky.
+  picture: { height: "100%", top: "-34%" },
   conditions: { gap: spacing.md },
   // The touch target is taller than the label, and overlaps the gaps around it.
   addButton: { alignSelf: "flex-start", marginVertical: -spacing.md },

@@ -9,7 +9,7 @@ import { Section } from "../../ui/Section";
 import { SwitchRow } from "../../ui/Switch";
 import { useAction } from "../../ui/useAction";
 import { useDialogs } from "../../ui/useDialogs";
-import { ControlPanel } from "./controls/ControlPanel";
+import { ControlPanel, controlStyles } from "./controls/ControlPanel";
 import { describeDuration, describeInterval } from "./intervals";
 import { IntervalSheet } from "./IntervalSheet";
 import { useSensorAvailabilityQuery } from "./queries";
@@ -68,6 +68,7 @@ export function TriggerSection({ rule, onChange }: TriggerSectionProps): ReactEl
                   label={describeDuration(intervalMin)}
                   isSelected={intervalMin === rule.intervalMin}
                   onPress={() => onChange({ ...rule, intervalMin })}
+                  style={controlStyles.gridChip}
                 />
               ))}
               <Chip
@@ -75,6 +76,7 @@ export function TriggerSection({ rule, onChange }: TriggerSectionProps): ReactEl
                 label={text.interval.custom}
                 isSelected={!INTERVAL_PRESETS_MIN.includes(rule.intervalMin)}
                 onPress={chooseCustomInterval.run}
+                style={controlStyles.gridChip}
               />
             </ChipGroup>
           </ControlPanel>

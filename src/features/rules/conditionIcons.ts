@@ -38,6 +38,7 @@ const DAY_PART_ICONS: Record<DayPart, IconName> = {
 /** The icon of the condition's value where it has one, else of its type. */
 export function getConditionIcon({ type, params }: Condition): IconName {
   if (type === "daylight") return params.isDay ? "sunny" : "bedtime";
+  if (type === "charging" && !params.charging) return "power_off";
   if (type === "weather" && params.states[0]) return WEATHER_ICONS[params.states[0]];
   const dayPart = type === "time" ? getDayPart(params) : null;
   return dayPart ? DAY_PART_ICONS[dayPart] : CONDITION_TYPE_ICONS[type];

@@ -40,12 +40,7 @@ function describeWeather({ states }: ConditionParams<"weather">) {
 function describeTimeWindow(window: ConditionParams<"time">, format: Format) {
   const from = format.formatTimeOfDay(window.from);
   const to = format.formatTimeOfDay(window.to);
-  const range = labels.range(from, to);
-  const dayPart = getDayPart(window);
-  return {
-    label: dayPart ? labels.namedRange(labels[dayPart], range) : range,
-    clause: clauses.between(from, to),
-  };
+  return { label: labels.range(from, to), clause: clauses.between(from, to) };
 }
 
 /** A condition as a short label, and as a clause that follows "when". */
@@ -107,13 +102,21 @@ function listPhrases(rule: RuleConditions, format: Format) {
     .map((condition) => getPhrases(condition, format));
 }
 
-/** For example "Rain or storm". */
+/** For example "Rain or storm", or "Evening, 17:00 to 21:00". */
 export function describeCondition(condition: Condition, format: Format): string {
-  return capitalizeText(getPhrases(condition, format).label);
+  const { label } = getPhrases(condition, format);
+  const dayPart = condition.type === "time" ? getDayPart(condition.params) : null;
+  return capitalizeText(dayPart ? labels.namedRange(labels[dayPart], label) : label);
 }
 
-/** For example "Rain and night". */
 export function describeRule(rule: RuleConditions, format: Format): string {
+  return rule.extraConditions.length === 0
+    ? describeCondition(rule.condition, format)
+    : describeRuleBriefly(rule, format);
+}
+
+/** Leaves a time window unnamed: "Rain and night", "17:00 to 21:00". */
+export function describeRuleBriefly(rule: RuleConditions, format: Format): string {
   if (isUnconditional(rule)) return capitalizeText(labels.always);
   return capitalizeText(text.allOf(listPhrases(rule, format).map(({ label }) => label)));
 }

@@ -12,8 +12,9 @@ import { Surface } from "../../ui/palette";
 import { Text } from "../../ui/Text";
 import { getScrimColor, radius, SCRIM_OPACITY, sizes, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
+import { useFormat } from "../format/useFormat";
 import type { SourceSummary } from "../library/queries";
-import { useRuleDescriptions } from "../rules/useRuleDescriptions";
+import { describeRuleBriefly } from "../rules/describeConditions";
 import { DownloadOfferRow } from "./DownloadOfferRow";
 import { ThemeCollage } from "./ThemeCollage";
 import { getEditorHref, getTrialHref } from "./themeRoutes";
@@ -56,11 +57,14 @@ export function ThemeCard({
   onTurnOff,
   onOpenMenu,
 }: ThemeCardProps): ReactElement {
-  const { describeRule } = useRuleDescriptions();
+  const format = useFormat();
   const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   const { id, name, rules } = theme;
   const ruleCount = strings.themes.ruleCount(rules.length);
-  const ruleNames = rules.slice(0, 4).map(describeRule).join(" · ");
+  const ruleNames = rules
+    .slice(0, 4)
+    .map((rule) => describeRuleBriefly(rule, format))
+    .join(" · ");
   const summary = ruleNames ? strings.themes.summary(ruleCount, ruleNames) : ruleCount;
   const description = isTemplateId(id) ? strings.builtIns.templates[id].description : summary;
   const openEditor = (): void => router.push(getEditorHref(id));

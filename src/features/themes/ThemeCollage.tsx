@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { LIVE_CATEGORY_ID } from "../../domain/category";
 import type { Condition } from "../../domain/condition";
 import type { Rule } from "../../domain/theme";
 import { strings } from "../../i18n";
@@ -9,6 +10,7 @@ import { Surface } from "../../ui/palette";
 import { Text } from "../../ui/Text";
 import { ThumbnailCollage } from "../../ui/ThumbnailCollage";
 import { getScrimColor, radius, SCRIM_OPACITY, spacing } from "../../ui/tokens";
+import { getCategoryCover } from "../downloads/packCatalog";
 import { type Format, useFormat } from "../format/useFormat";
 import type { SourceSummary } from "../library/queries";
 import { getConditionIcon } from "../rules/conditionIcons";
@@ -17,12 +19,20 @@ import { findSource } from "../rules/sources";
 const MAX_COLUMN_COUNT = 7;
 const MAX_TIME_LABEL_COUNT = 5;
 
+/** The Charging template's live category is empty until activation, so it has an illustration. */
+function getEmptySourcePicture({ sourceId }: Rule): number | null {
+  return sourceId === LIVE_CATEGORY_ID ? getCategoryCover("abstract") : null;
+}
+
 /** A single rule shows several of its pictures; otherwise each rule shows its first. */
 function listColumns(rules: readonly Rule[], sources: readonly SourceSummary[]) {
   return rules.slice(0, MAX_COLUMN_COUNT).flatMap((rule) => {
     const thumbnails = findSource(sources, rule)?.thumbnails ?? [];
     const pictures = rules.length === 1 && thumbnails.length > 0 ? thumbnails : [thumbnails[0]];
-    return pictures.map((picture) => ({ picture: picture ?? null, condition: rule.condition }));
+    return pictures.map((picture) => ({
+      picture: picture ?? getEmptySourcePicture(rule),
+      condition: rule.condition,
+    }));
   });
 }
 

@@ -18,6 +18,11 @@ export function ControlPanel(props: { hint?: string; children: ReactNode }): Rea
   );
 }
 
+export const controlStyles = StyleSheet.create({
+  /** Three equal chips to a line, or fewer where a label needs the width. */
+  gridChip: { flexGrow: 1, minWidth: "31%" },
+});
+
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm, padding: spacing.md },
   hint: { paddingHorizontal: spacing.xs },

@@ -1,19 +1,25 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import { type WeatherState, weatherStateSchema } from "../../../domain/weather";
 import { strings } from "../../../i18n";
 import { Chip, ChipGroup } from "../../../ui/Chip";
 import { WEATHER_ICONS } from "../conditionIcons";
+import { controlStyles } from "./ControlPanel";
 
-interface WeatherChipsProps {
+interface WeatherChipsProps extends Omit<ComponentProps<typeof ChipGroup>, "children"> {
   role: "radio" | "checkbox";
   selection: readonly WeatherState[];
   onPress: (state: WeatherState) => void;
 }
 
-export function WeatherChips({ role, selection, onPress }: WeatherChipsProps): ReactElement {
+export function WeatherChips({
+  role,
+  selection,
+  onPress,
+  ...groupProps
+}: WeatherChipsProps): ReactElement {
   return (
-    <ChipGroup>
+    <ChipGroup {...groupProps}>
       {weatherStateSchema.options.map((state) => (
         <Chip
           key={state}
@@ -22,7 +28,7 @@ export function WeatherChips({ role, selection, onPress }: WeatherChipsProps): R
           label={strings.conditions.weather[state].name}
           isSelected={selection.includes(state)}
           onPress={() => onPress(state)}
-          style={{ flexGrow: 1, flexBasis: "30%", flexShrink: 0 }}
+          style={!groupProps.isScrollable && controlStyles.gridChip}
         />
       ))}
     </ChipGroup>

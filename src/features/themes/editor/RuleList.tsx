@@ -13,13 +13,15 @@ import { ReorderList } from "../../../ui/ReorderList";
 import { Row } from "../../../ui/Row";
 import { Section } from "../../../ui/Section";
 import { Tag } from "../../../ui/Tag";
+import { spacing } from "../../../ui/tokens";
+import { useFormat } from "../../format/useFormat";
 import type { SourceSummary } from "../../library/queries";
+import { describeRuleBriefly } from "../../rules/describeConditions";
 import { describeChanges } from "../../rules/intervals";
 import { useEvaluatedRulesQuery } from "../../rules/queries";
 import { findSource } from "../../rules/sources";
 import { useFindMissingInput } from "../../rules/useFindMissingInput";
 import { useLiveReadings } from "../../rules/useLiveReadings";
-import { useRuleDescriptions } from "../../rules/useRuleDescriptions";
 import type { RuleEditing } from "./useRuleEditing";
 
 const text = strings.themes.editor;
@@ -36,7 +38,7 @@ interface RuleListProps {
 }
 
 export function RuleList({ rules, sources, editing, error, header }: RuleListProps): ReactElement {
-  const { describeRule } = useRuleDescriptions();
+  const format = useFormat();
   const findMissingInput = useFindMissingInput();
   const readings = useLiveReadings(rules);
   const { data: explanations = [] } = useEvaluatedRulesQuery(
@@ -47,7 +49,10 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
   const listMissingInputs = (rule: Rule) =>
     getRuleConditions(rule).flatMap(({ type }) => findMissingInput(type) ?? []);
   const getTitle = (rule: Rule): string =>
-    text.rule(describeRule(rule), findSource(sources, rule)?.name ?? strings.rules.source.missing);
+    text.rule(
+      describeRuleBriefly(rule, format),
+      findSource(sources, rule)?.name ?? strings.rules.source.missing,
+    );
   // The engine skips a rule of live wallpapers without accessibility access, so it hides nothing.
   const lastReachableIndex = rules.findIndex(
     (rule) => isUnconditional(rule) && getStatus(rule) !== "needsAccessibility",
@@ -137,7 +142,7 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
 }
 
 const styles = StyleSheet.create({
-  emptyState: { gap: 8, paddingVertical: 16 },
+  emptyState: { gap: spacing.sm, paddingVertical: spacing.lg },
   // As wide as the thumbnails above it.
   addIcon: { width: 40, alignItems: "center" },
 });

@@ -33,6 +33,9 @@ import { useRuleEditing } from "./useRuleEditing";
 
 const text = strings.themes.editor;
 
+/** With more rules the name field, and so its error, may be scrolled out of view. */
+const MAX_UNSCROLLED_RULE_COUNT = 3;
+
 interface ThemeFormProps {
   title: string;
   initialTheme: Theme;
@@ -80,7 +83,9 @@ export function ThemeForm({
 
   const save = useAction(async () => {
     setWasSubmitted(true);
-    if (nameError) showSnackbar({ message: text.checkName });
+    if (nameError && draft.rules.length > MAX_UNSCROLLED_RULE_COUNT) {
+      showSnackbar({ message: text.checkName });
+    }
     if (nameError || rulesError) return;
     Keyboard.dismiss();
     if (!(await saveThroughGates(draft))) return;

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import type { Rule } from "../../../domain/theme";
 import { strings } from "../../../i18n";
@@ -12,6 +13,9 @@ import { WeekdayToggles } from "../../rules/controls/WeekdayToggles";
 import { listConditionTypes, listRuleDates, type Scenario } from "./scenario";
 
 const typeNames = strings.conditions.types;
+
+/** Beyond this share of the window the controls scroll, so that the picture stays visible. */
+const MAX_HEIGHT_SHARE = 0.22;
 
 const SWITCHES = [
   { type: "charging", field: "isCharging", label: typeNames.charging },
@@ -43,17 +47,25 @@ export function ScenarioControls({
   const types = listConditionTypes(rules);
   const dates = listRuleDates(rules);
   const switches = SWITCHES.filter(({ type }) => types.has(type));
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
   return (
-    <>
+    <ScrollView
+      nestedScrollEnabled
+      persistentScrollbar
+      style={[styles.scrollView, { maxHeight }]}
+      contentContainerStyle={styles.content}
+    >
       {types.has("weather") && (
         <WeatherChips
+          isScrollable
+          style={styles.chipLine}
           role="radio"
           selection={[scenario.weatherState]}
           onPress={(weatherState) => onChange({ weatherState })}
         />
       )}
       {dates.length > 0 && (
-        <ChipGroup isScrollable style={{ marginHorizontal: -spacing.lg }}>
+        <ChipGroup isScrollable style={styles.chipLine}>
           <Chip
             role="radio"
             label={strings.themes.trial.today}
@@ -97,12 +109,21 @@ export function ScenarioControls({
         <ReadingSlider
           key={type}
           variant="capsule"
+          style={styles.slider}
           icon={CONDITION_TYPE_ICONS[type]}
           label={typeNames[type]}
           value={scenario[field]}
           onValueChange={(value) => onChange({ [field]: value })}
         />
       ))}
-    </>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Chip lines scroll to the screen's edges, and their touch targets overlap the gaps.
+  scrollView: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  chipLine: { marginHorizontal: -spacing.lg },
+  slider: { marginVertical: 2 },
+});

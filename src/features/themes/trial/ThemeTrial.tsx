@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { LIVE_CATEGORY_ID } from "../../../domain/category";
 import type { Rule } from "../../../domain/theme";
 import type { Readings } from "../../../engine/types";
 import { strings } from "../../../i18n";
@@ -53,26 +54,23 @@ export function ThemeTrial({
       background={<RulePicture rule={rule} sources={sources} />}
       top={
         <>
-          <Text variant="caption" color="secondary">
-            {text.heading}
-          </Text>
-          <Text role="heading" variant="headline" numberOfLines={2}>
+          <Text role="heading" variant="headline" numberOfLines={1}>
             {name}
           </Text>
-        </>
-      }
-      bottom={
-        <>
           <View aria-live="polite" style={styles.winner}>
             {rule && source && (
               <>
-                <Icon name={getConditionIcon(rule.condition)} size={20} />
-                <Text variant="bodyStrong" style={styles.winnerText}>
+                <Icon name={getConditionIcon(rule.condition)} size={18} />
+                <Text variant="label" numberOfLines={2} style={styles.winnerText}>
                   {strings.themes.editor.rule(describeRule(rule), source.name)}
                 </Text>
               </>
             )}
           </View>
+        </>
+      }
+      bottom={
+        <>
           <DayScrubber
             rules={rules}
             sources={sources}
@@ -106,7 +104,11 @@ export function ThemeTrial({
         <EmptyState
           icon="add_photo_alternate"
           title={text.sourceEmpty(source.name)}
-          message={text.sourceEmptyMessage}
+          message={
+            source.sourceId === LIVE_CATEGORY_ID
+              ? text.liveSourceEmptyMessage
+              : text.sourceEmptyMessage
+          }
         />
       )}
     </WallpaperScreen>
@@ -114,12 +116,6 @@ export function ThemeTrial({
 }
 
 const styles = StyleSheet.create({
-  winner: {
-    minHeight: 24,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-  },
-  winnerText: { flex: 1 },
+  winner: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  winnerText: { flexShrink: 1 },
 });
