@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { coverAssets } from "../../../assets/covers";
+import { starterAssets } from "../../../assets/starter";
 import type { Coordinates } from "../../domain/fields";
 import { getSunFields } from "../../domain/sun";
 import { strings } from "../../i18n";
@@ -28,14 +28,14 @@ export function SunCard({ location }: { location: Coordinates }): ReactElement {
     <Section title={text.title}>
       {sunrise === null && sunset === null ? (
         <Card>
-          <ThumbnailCollage sources={[coverAssets[isDay ? "clear" : "night"] ?? null]} />
+          <ThumbnailCollage sources={[starterAssets[isDay ? "clear" : "night"]?.image ?? null]} />
           <Row title={isDay ? text.polarDay : text.polarNight} />
         </Card>
       ) : (
         <Card style={styles.columns}>
           {events.map(({ categoryId, name, time }) => (
             <View key={name} style={styles.column}>
-              <ThumbnailCollage sources={[coverAssets[categoryId] ?? null]} />
+              <ThumbnailCollage sources={[starterAssets[categoryId]?.image ?? null]} />
               <Row title={time ? formatTime(Date.parse(time)) : text.notToday} subtitle={name} />
             </View>
           ))}
