@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import type { ColorName } from "./palette";
 import { Text } from "./Text";
@@ -29,6 +29,9 @@ export interface RowProps extends Omit<TouchableProps, "children" | "disabled"> 
   isDisabled?: boolean;
 }
 
+/** From this font scale, a value beside the title would break its words. */
+const STACKED_FONT_SCALE = 1.5;
+
 export function Row({
   title,
   subtitle,
@@ -46,6 +49,7 @@ export function Row({
   style,
   ...touchableProps
 }: RowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const content = (
     <>
       {leading}
@@ -60,8 +64,13 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isStacked && (
+          <Text variant="bodySmall" color="secondary">
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isStacked && (
         <Text variant="bodySmall" color="secondary" align="right" style={styles.value}>
           {value}
         </Text>
@@ -70,10 +79,15 @@ export function Row({
       {hasChevron && <Icon name="chevron_right" size={22} color="secondary" />}
     </>
   );
-  const contentStyle = [styles.content, Boolean(action) && styles.contentBeforeAction, style];
+  const contentStyle = [
+    styles.content,
+    Boolean(action) && styles.contentBeforeAction,
+    isStacked && styles.wideContent,
+    style,
+  ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked && styles.wrappingRow]}>
       {touchableProps.onPress || touchableProps.onLongPress ? (
         <Touchable
           feedback="highlight"
@@ -95,6 +109,9 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
+  // A wide action then moves below the texts, while an icon button stays beside them.
+  wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end" },
+  wideContent: { flexBasis: "70%" },
   content: {
     flex: 1,
     minHeight: sizes.row,

@@ -39,6 +39,7 @@ export function WallpaperScreen({
   children,
 }: WallpaperScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
   useSnackbarOffset(bottom ? bottomHeight : insets.bottom);
 
@@ -48,10 +49,19 @@ export function WallpaperScreen({
         <StatusBar style="light" />
         <View style={StyleSheet.absoluteFill}>{background}</View>
         <View style={[styles.layer, areControlsHidden && styles.hidden]}>
-          <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
-            <View style={top ? styles.headerScrim : styles.statusBarScrim}>
-              <Scrim edge="top" />
+          {/* Both scrims lie below both groups of controls, which their fades can reach. */}
+          <View style={[styles.scrimAnchor, { top: 0, height: top ? headerHeight : 0 }]}>
+            <Scrim edge="top" />
+          </View>
+          {Boolean(bottom) && (
+            <View style={[styles.scrimAnchor, { bottom: 0, height: bottomHeight }]}>
+              <Scrim edge="bottom" />
             </View>
+          )}
+          <View
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            style={[styles.header, { paddingTop: insets.top + spacing.md }]}
+          >
             {backIcon && (
               <IconButton
                 variant="round"
@@ -70,7 +80,6 @@ export function WallpaperScreen({
               onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
               style={styles.bottom}
             >
-              <Scrim edge="bottom" />
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[
@@ -99,8 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     pointerEvents: "box-none",
   },
-  headerScrim: { position: "absolute", inset: 0, pointerEvents: "none" },
-  statusBarScrim: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  scrimAnchor: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   top: { flex: 1, alignItems: "flex-start", paddingLeft: spacing.xs, pointerEvents: "box-none" },
   middle: { flex: 1, zIndex: 1, pointerEvents: "box-none" },
   bottom: { flexShrink: 1 },
