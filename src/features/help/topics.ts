@@ -1,13 +1,18 @@
 export const HELP_TOPICS = [
   "home",
+  "history",
   "themes",
+  "themeTrial",
   "themeEditor",
   "library",
   "addWizard",
+  "videoTrimmer",
   "detail",
   "imageEditor",
   "globalEffects",
   "lists",
+  "directories",
+  "backup",
   "permissions",
   "settings",
 ] as const;
