@@ -169,6 +169,18 @@ describe("storage", () => {
     expect(() => connection.run("INSERT INTO children VALUES (?)", [1])).toThrow(/FOREIGN KEY/);
   });
 
+  it("closes a corrupt database and keeps its bytes", async () => {
+    const { phone, services } = await createTestPhone();
+    const bytes = new Uint8Array(4096).fill(7);
+    phone.sql.importDatabase("test.db", bytes);
+    const connection = services.sql.open("test.db");
+    expect(() => connection.execute("PRAGMA journal_mode = WAL")).toThrow("not a database");
+
+    connection.close();
+
+    expect(phone.sql.exportDatabase("test.db")).toEqual(bytes);
+  });
+
   it("reads an image's type from its content and its size upright", async () => {
     const { services } = await createTestPhone();
     const uri = `${services.files.cacheDirectory}photo.png`;

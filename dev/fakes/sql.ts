@@ -90,8 +90,13 @@ export function createFakeSql(sqlJs: SqlJsStatic, randomSeed: number): FakeSql {
         if (!isOpen) return;
         isOpen = false;
         exportFunctions.delete(databaseName);
-        closedFiles.set(databaseName, database.export());
-        database.close();
+        try {
+          closedFiles.set(databaseName, database.export());
+          database.close();
+        } catch (cause) {
+          // sql.js cannot export a corrupt file, whose bytes `closedFiles` still holds.
+          if (!closedFiles.has(databaseName)) throw cause;
+        }
       },
     };
   }
