@@ -1,3 +1,5 @@
+import { formatQuantity } from "./quantity";
+
 export const detail = {
   kinds: { static: "Still image", live: "Live wallpaper", video: "Video" },
   origins: { bundled: "Bundled", user: "Added by you", edited: "Edited copy" },
@@ -32,7 +34,7 @@ export const detail = {
   unhideFailed: "Couldn't unhide this wallpaper. Try again.",
   editFailed: "Couldn't open the editor. Try again.",
   libraryFull: (maxCount: number): string =>
-    `Your library is full: it holds ${maxCount.toLocaleString("en")} wallpapers. Delete some first.`,
+    `Your library is full: it holds ${formatQuantity(maxCount, "wallpaper")}. Delete some first.`,
   goBack: "Go back",
   goneTitle: "This wallpaper is gone",
   goneMessage: "It's no longer in your library.",

@@ -30,13 +30,12 @@ export const live = {
 
   banners: {
     unlockTitle: "Waiting for you to unlock",
-    unlockMessage: (name: string): string => `${name} is set the next time you unlock your phone.`,
+    unlockMessage: (name: string): string => `${name} is set when you unlock.`,
     confirmationTitle: "One tap to finish",
-    confirmationMessage: (name: string): string =>
-      `Android needs you to confirm ${name} on its wallpaper screen.`,
+    confirmationMessage: (name: string): string => `Android needs you to confirm ${name}.`,
     confirm: "Confirm now",
     replacedTitle: "Your video wallpaper was replaced",
-    replacedMessage: "Another wallpaper took its place. Apply it again to bring your videos back.",
+    replacedMessage: "Another wallpaper took its place.",
     applyAgain: "Apply again",
     openFailed: "Couldn't open Android's wallpaper screen. Try again.",
   },
@@ -44,13 +43,13 @@ export const live = {
   accessibility: {
     title: "Switch live wallpapers",
     reason:
-      "Android asks for a tap each time a live wallpaper changes. Wallvane can use an accessibility service to make that one tap for you.",
+      "Android needs a tap for each live wallpaper change. Wallvane's accessibility service can make it for you.",
     illustrationButton: "Set wallpaper",
     doesTitle: "What it does",
     tapsTitle: "Taps the button that sets the wallpaper",
-    tapsSubtitle: "It looks for that button only on Android's wallpaper screen",
+    tapsSubtitle: "It reads only Android's wallpaper screen",
     briefTitle: "Acts only when Wallvane asks",
-    briefSubtitle: "For a few seconds, right after your theme picks a live wallpaper",
+    briefSubtitle: "For a few seconds, when your theme switches",
     cannotTitle: "What it doesn't see",
     otherAppsTitle: "Your other apps",
     otherAppsSubtitle: "No messages, passwords or anything you type",

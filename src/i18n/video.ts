@@ -2,6 +2,7 @@ export const video = {
   trimTitle: "Trim your video",
   trimHint: (minSeconds: number, maxSeconds: number): string =>
     `Keep ${minSeconds} to ${maxSeconds} seconds. It plays on a loop.`,
+  section: "Part of the video",
   startHandle: "Clip start",
   endHandle: "Clip end",
   duration: (seconds: number): string => `${seconds} s`,

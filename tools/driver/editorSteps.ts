@@ -96,10 +96,13 @@ export async function addLiveWallpaper({ evaluate }: Driver): Promise<string> {
 }
 
 /** Opens the Add Wizard on the sample clip, at the trimmer. */
-export async function openTrimmer(driver: Driver): Promise<void> {
-  await driver.evaluate(async ({ phone, samples }) =>
-    phone.pickers.queueAnswer("video", await samples.addGalleryVideo()),
-  );
+export async function openTrimmer(
+  driver: Driver,
+  overrides: { durationMs?: number } = {},
+): Promise<void> {
+  await driver.evaluate(async ({ phone, samples }, fields) => {
+    phone.pickers.queueAnswer("video", { ...(await samples.addGalleryVideo()), ...fields });
+  }, overrides);
   await driver.open("/add?type=video");
   await driver.page.getByRole("slider", { name: "Clip start" }).waitFor();
   await driver.waitUntilStable();

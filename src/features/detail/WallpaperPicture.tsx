@@ -1,8 +1,9 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Wallpaper } from "../../domain/wallpaper";
+import { MATTE_COLOR } from "../../render/drawWallpaper";
 import { SkyGradient } from "../live/SkyGradient";
 import { VideoPreview } from "../video/VideoPreview";
 
@@ -23,6 +24,8 @@ export function WallpaperPicture({
   isPlaying,
   onError,
 }: WallpaperPictureProps): ReactElement {
+  // The matte waits for the picture, so that the screen does not flash white.
+  const [isLoaded, setIsLoaded] = useState(false);
   if (wallpaper.kind === "video")
     return <VideoPreview wallpaper={wallpaper} isPlaying={isPlaying} />;
 
@@ -35,7 +38,8 @@ export function WallpaperPicture({
       accessibilityLabel=""
       contentFit="cover"
       onError={isLive ? undefined : onError}
-      style={styles.picture}
+      onLoad={() => setIsLoaded(true)}
+      style={[styles.picture, isLoaded && !isLive && { backgroundColor: MATTE_COLOR }]}
     />
   );
 }

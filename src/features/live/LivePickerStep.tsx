@@ -71,7 +71,7 @@ export function LivePickerStep({ onSelect, onChooseVideo }: LivePickerStepProps)
   if (choices.length === 0) {
     return (
       <EmptyState
-        icon={KIND_ICONS.live}
+        icon="animation"
         title={text.emptyTitle}
         message={text.emptyMessage}
         action={{ label: text.makeFromVideo, icon: "movie", onPress: onChooseVideo }}

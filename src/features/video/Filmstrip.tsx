@@ -2,19 +2,26 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { PickedVideo } from "../../services/media";
 import { usePalette } from "../../ui/palette";
+import type { ClipRange } from "./clipSettings";
 import { useVideoFramesQuery } from "./queries";
 
 const FRAME_COUNT = 8;
 
 /** Fills its parent with evenly spaced frames. The cells stay plain until they have loaded. */
-export function Filmstrip({ video }: { video: PickedVideo }): ReactElement {
+export function Filmstrip({
+  videoUri,
+  section,
+}: {
+  videoUri: string;
+  section: ClipRange;
+}): ReactElement {
   const palette = usePalette();
+  const frameSpacingMs = (section.endMs - section.startMs) / FRAME_COUNT;
   const timesMs = Array.from({ length: FRAME_COUNT }, (_, index) =>
-    Math.round(((index + 0.5) * video.durationMs) / FRAME_COUNT),
+    Math.round(section.startMs + (index + 0.5) * frameSpacingMs),
   );
-  const { currentData: frameUris } = useVideoFramesQuery({ videoUri: video.uri, timesMs });
+  const { currentData: frameUris } = useVideoFramesQuery({ videoUri, timesMs });
   return (
     <View style={styles.strip}>
       {timesMs.map((timeMs, index) => (

@@ -1,14 +1,12 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { strings } from "../../i18n";
-import type { PickedVideo } from "../../services/media";
 import { playHaptic } from "../../ui/haptics";
 import { getScrimColor, radius, sizes, wallpaperPalette } from "../../ui/tokens";
 import { type ClipRange, moveRange, type RangePart } from "./clipSettings";
-import { Filmstrip } from "./Filmstrip";
 import { formatTimestamp } from "./formatClip";
 
 const BAR_HEIGHT = 64;
@@ -19,11 +17,14 @@ const TRACK_MARGIN = 32;
 const ACCESSIBILITY_STEP_MS = 1000;
 
 interface TrimBarProps {
-  video: PickedVideo;
+  /** The part of the video that the bar spans. */
+  section: ClipRange;
   range: ClipRange;
   positionMs: SharedValue<number>;
   onRangeChange: (range: ClipRange, movedPart: RangePart) => void;
   onDraggingChange: (isDragging: boolean) => void;
+  /** Fills the track. */
+  children: ReactNode;
 }
 
 interface TrimHandleProps {
@@ -62,25 +63,26 @@ function TrimHandle({ part, timeMs, edgeX, gesture, onStep }: TrimHandleProps): 
   );
 }
 
-/** A filmstrip with two handles. Dragging between them moves the whole selection. */
+/** A track with two handles. Dragging between them moves the whole selection. */
 export function TrimBar({
-  video,
+  section,
   range,
   positionMs,
   onRangeChange,
   onDraggingChange,
+  children,
 }: TrimBarProps): ReactElement {
   const [barWidth, setBarWidth] = useState(0);
   const [rangeAtDragStart, setRangeAtDragStart] = useState<ClipRange | null>(null);
-  const pixelsPerMs = Math.max(1, barWidth - 2 * TRACK_MARGIN) / video.durationMs;
-  const startX = TRACK_MARGIN + range.startMs * pixelsPerMs;
-  const endX = TRACK_MARGIN + range.endMs * pixelsPerMs;
+  const pixelsPerMs = Math.max(1, barWidth - 2 * TRACK_MARGIN) / (section.endMs - section.startMs);
+  const startX = TRACK_MARGIN + (range.startMs - section.startMs) * pixelsPerMs;
+  const endX = TRACK_MARGIN + (range.endMs - section.startMs) * pixelsPerMs;
   const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: TRACK_MARGIN + positionMs.get() * pixelsPerMs }],
+    transform: [{ translateX: TRACK_MARGIN + (positionMs.get() - section.startMs) * pixelsPerMs }],
   }));
 
   function movePart(part: RangePart, initialRange: ClipRange, offsetMs: number): void {
-    const nextRange = moveRange(initialRange, part, offsetMs, video.durationMs);
+    const nextRange = moveRange(initialRange, part, offsetMs, section);
     const hasCrossedSecond = (["startMs", "endMs"] as const).some(
       (edge) => Math.floor(nextRange[edge] / 1000) !== Math.floor(range[edge] / 1000),
     );
@@ -109,7 +111,7 @@ export function TrimBar({
   return (
     <View onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)} style={styles.bar}>
       <View style={styles.track}>
-        <Filmstrip video={video} />
+        {children}
         <View style={[styles.excluded, { left: 0, width: startX - TRACK_MARGIN }]} />
         <View style={[styles.excluded, { left: endX - TRACK_MARGIN, right: 0 }]} />
       </View>

@@ -14,9 +14,9 @@ import { Text } from "../../ui/Text";
 import { sizes, spacing } from "../../ui/tokens";
 import { NoticeScreen } from "../detail/NoticeScreen";
 import { PictureScreen } from "../detail/PictureScreen";
+import { HelpButton } from "../help/HelpButton";
 import { type ClipSettings, createDefaultClipSettings } from "./clipSettings";
-import { formatClipDuration, formatTimestamp } from "./formatClip";
-import { TrimBar } from "./TrimBar";
+import { TrimTimeline } from "./TrimTimeline";
 import { useClipPlayer } from "./useClipPlayer";
 import { VideoSurface } from "./VideoSurface";
 
@@ -68,6 +68,7 @@ export function VideoTrimStep({
 
   return (
     <PictureScreen
+      actions={<HelpButton topic="addWizard" />}
       onBack={onBack}
       background={
         <View style={styles.letterbox}>
@@ -84,29 +85,16 @@ export function VideoTrimStep({
               {strings.video.trimHint(MIN_CLIP_DURATION_MS / 1000, MAX_CLIP_DURATION_MS / 1000)}
             </Text>
           </View>
-          <View style={styles.timeline}>
-            <TrimBar
-              video={video}
-              range={settings}
-              positionMs={positionMs}
-              onDraggingChange={setIsDragging}
-              onRangeChange={(range, movedPart) => {
-                updateSettings(range);
-                seekTo(movedPart === "end" ? range.endMs : range.startMs);
-              }}
-            />
-            <View style={styles.times}>
-              <Text variant="caption" color="secondary" style={styles.time}>
-                {formatTimestamp(settings.startMs)}
-              </Text>
-              <Text variant="label" style={styles.time}>
-                {formatClipDuration(settings)}
-              </Text>
-              <Text variant="caption" color="secondary" style={styles.time}>
-                {formatTimestamp(settings.endMs)}
-              </Text>
-            </View>
-          </View>
+          <TrimTimeline
+            video={video}
+            range={settings}
+            positionMs={positionMs}
+            onDraggingChange={setIsDragging}
+            onRangeChange={(range, movedPart) => {
+              updateSettings(range);
+              seekTo(movedPart === "end" ? range.endMs : range.startMs);
+            }}
+          />
           <View style={styles.options}>
             <IconButton
               variant="round"
@@ -146,14 +134,6 @@ export function VideoTrimStep({
 const styles = StyleSheet.create({
   letterbox: { flex: 1, backgroundColor: "black" },
   heading: { gap: 2, paddingHorizontal: spacing.xs },
-  timeline: { gap: spacing.sm, marginHorizontal: -spacing.md },
-  times: {
-    flexDirection: "row",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    paddingHorizontal: spacing.lg,
-  },
-  time: { fontVariant: ["tabular-nums"] },
   options: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   scale: { flex: 1 },
 });

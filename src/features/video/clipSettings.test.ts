@@ -1,10 +1,10 @@
 import fc from "fast-check";
 
 import { videoClipSchema } from "../../domain/wallpaper";
-import { type ClipRange, createDefaultClipSettings, moveRange } from "./clipSettings";
+import { type ClipRange, createDefaultClipSettings, getSection, moveRange } from "./clipSettings";
 import { formatTimestamp } from "./formatClip";
 
-const DURATION_MS = 200_000;
+const SECTION = { startMs: 0, endMs: 200_000 };
 const RANGE = { startMs: 10_000, endMs: 20_000 };
 
 test("a new clip is muted and fills the screen", () => {
@@ -17,22 +17,26 @@ test("a new clip is muted and fills the screen", () => {
 });
 
 test("a handle moves alone within the duration limits", () => {
-  expect(moveRange(RANGE, "start", 2_049, DURATION_MS)).toEqual({ startMs: 12_000, endMs: 20_000 });
+  expect(moveRange(RANGE, "start", 2_049, SECTION)).toEqual({ startMs: 12_000, endMs: 20_000 });
 });
 
 test("the start handle moves the end along at 3 s", () => {
-  expect(moveRange(RANGE, "start", 9_000, DURATION_MS)).toEqual({ startMs: 19_000, endMs: 22_000 });
+  expect(moveRange(RANGE, "start", 9_000, SECTION)).toEqual({ startMs: 19_000, endMs: 22_000 });
 });
 
 test("the end handle moves the start along at 60 s", () => {
-  expect(moveRange(RANGE, "end", 80_000, DURATION_MS)).toEqual({ startMs: 40_000, endMs: 100_000 });
+  expect(moveRange(RANGE, "end", 80_000, SECTION)).toEqual({ startMs: 40_000, endMs: 100_000 });
 });
 
-test("the whole range stops at the end of the video and keeps its duration", () => {
-  expect(moveRange(RANGE, "whole", 500_000, DURATION_MS)).toEqual({
+test("the whole range stops at the end of the section and keeps its duration", () => {
+  expect(moveRange(RANGE, "whole", 500_000, SECTION)).toEqual({
     startMs: 190_000,
     endMs: 200_000,
   });
+});
+
+test("a section near the end of a long video starts earlier", () => {
+  expect(getSection(590_000, 600_000)).toEqual({ startMs: 510_000, endMs: 600_000 });
 });
 
 test("any sequence of drags gives a valid clip inside the video", () => {
@@ -47,7 +51,8 @@ test("any sequence of drags gives a valid clip inside the video", () => {
       (durationMs, drags) => {
         const settings = createDefaultClipSettings(durationMs);
         const range = drags.reduce<ClipRange>(
-          (current, [part, offsetMs]) => moveRange(current, part, offsetMs, durationMs),
+          (current, [part, offsetMs]) =>
+            moveRange(current, part, offsetMs, getSection(0, durationMs)),
           settings,
         );
 

@@ -7,6 +7,9 @@ export type ClipSettings = ClipRange & Pick<VideoClip, "muted" | "scale">;
 /** The part of a range that a drag moves. */
 export type RangePart = "start" | "end" | "whole";
 
+/** The longest part of a video that the trim bar spans. */
+export const MAX_SECTION_DURATION_MS = 90_000;
+
 const DEFAULT_CLIP_DURATION_MS = 15_000;
 const TIME_STEP_MS = 100;
 
@@ -19,21 +22,34 @@ function clampTime(timeMs: number, minMs: number, maxMs: number): number {
   return Math.min(maxMs, Math.max(minMs, timeMs));
 }
 
+export function shiftRange({ startMs, endMs }: ClipRange, offsetMs: number): ClipRange {
+  return { startMs: startMs + offsetMs, endMs: endMs + offsetMs };
+}
+
+/** Returns the longest section that starts at `startMs`, or earlier near the end of the video. */
+export function getSection(startMs: number, videoDurationMs: number): ClipRange {
+  const endMs = Math.min(startMs + MAX_SECTION_DURATION_MS, Math.floor(videoDurationMs));
+  return { startMs: Math.max(0, endMs - MAX_SECTION_DURATION_MS), endMs };
+}
+
 /**
- * Moves `part` by `offsetMs`. The result is inside the video and of an allowed duration: a handle
+ * Moves `part` by `offsetMs`. The result is inside `section` and of an allowed duration: a handle
  * that would break a duration limit moves the other handle with it.
  */
 export function moveRange(
   range: ClipRange,
   part: RangePart,
   offsetMs: number,
-  videoDurationMs: number,
+  section: ClipRange,
 ): ClipRange {
-  const lastMs = Math.floor(videoDurationMs);
   const stepMs = Math.round(offsetMs / TIME_STEP_MS) * TIME_STEP_MS;
   switch (part) {
     case "start": {
-      const startMs = clampTime(range.startMs + stepMs, 0, lastMs - MIN_CLIP_DURATION_MS);
+      const startMs = clampTime(
+        range.startMs + stepMs,
+        section.startMs,
+        section.endMs - MIN_CLIP_DURATION_MS,
+      );
       const endMs = clampTime(
         range.endMs,
         startMs + MIN_CLIP_DURATION_MS,
@@ -42,7 +58,11 @@ export function moveRange(
       return { startMs, endMs };
     }
     case "end": {
-      const endMs = clampTime(range.endMs + stepMs, MIN_CLIP_DURATION_MS, lastMs);
+      const endMs = clampTime(
+        range.endMs + stepMs,
+        section.startMs + MIN_CLIP_DURATION_MS,
+        section.endMs,
+      );
       const startMs = clampTime(
         range.startMs,
         endMs - MAX_CLIP_DURATION_MS,
@@ -50,9 +70,10 @@ export function moveRange(
       );
       return { startMs, endMs };
     }
-    case "whole": {
-      const shiftMs = clampTime(stepMs, -range.startMs, lastMs - range.endMs);
-      return { startMs: range.startMs + shiftMs, endMs: range.endMs + shiftMs };
-    }
+    case "whole":
+      return shiftRange(
+        range,
+        clampTime(stepMs, section.startMs - range.startMs, section.endMs - range.endMs),
+      );
   }
 }

@@ -20,6 +20,8 @@ export const { useVideoClipQuery, useVideoFramesQuery } = api.injectEndpoints({
           const frameUris: string[] = [];
           // One at a time, because a phone has few hardware decoders and the preview uses one.
           for (const timeMs of timesMs) {
+            // Saving or leaving the wizard removes the picked video.
+            if (!(await files.getInfo(videoUri))) break;
             const frameUri = `${getAppDirectories(files).temporary}${createId()}.jpg`;
             await videoEditor.saveFrame(videoUri, timeMs, FRAME_MAX_HEIGHT, frameUri);
             frameUris.push(frameUri);

@@ -36,6 +36,13 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "video-trim-long",
+    async arrange(driver) {
+      await openTrimmer(driver, { durationMs: 600_000 });
+      await dragSlider(driver, "Clip end", 90);
+    },
+  },
+  {
     name: "video-too-short",
     async arrange({ evaluate, open }) {
       await evaluate(async ({ phone, samples }) =>
