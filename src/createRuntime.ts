@@ -36,6 +36,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   try {
     return await startRuntime(services, storage);
   } catch (cause) {
+    storage.database.close();
     const isCorrupt = CORRUPTION_MESSAGE.test(getErrorMessage(cause));
     throw isCorrupt ? new StorageUnreadableError("database", cause) : cause;
   }

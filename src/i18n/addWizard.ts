@@ -31,6 +31,9 @@ export const addWizard = {
       .join(" and ") || "Empty for now",
   directoryNote:
     "Pictures in the folders inside it are added too. They stay where they are, so they take no extra space.",
+  emptyDirectoryTitle: "No pictures here yet",
+  emptyDirectoryMessage:
+    "Monitor this folder in the next step, and pictures are added as they arrive.",
   directoryKnown: "You've added this folder before. Only what isn't in your library will be added.",
   chooseAnotherDirectory: "Choose another folder",
 
@@ -59,9 +62,10 @@ export const addWizard = {
   finishedTitle: "All done",
   stoppedTitle: "Stopped",
   nothingAddedTitle: "Nothing added",
-  added: (count: number, categoryName: string): string =>
-    `${formatQuantity(count, "wallpaper")} added to ${categoryName}`,
-  relinked: (count: number): string => `${formatQuantity(count, "missing wallpaper")} found again`,
+  added: (count: number): string => `${formatQuantity(count, "wallpaper")} added`,
+  addedTo: (categoryName: string): string => `Now in your library, under ${categoryName}.`,
+  freeUpSpace: "Free up some space, then add the skipped photos again.",
+  relinked: (count: number): string => `${formatQuantity(count, "wallpaper")} found again`,
   noPictures: "No new pictures",
   monitoring: "New photos in this folder will appear by themselves.",
   skipped: (count: number): string => `${formatQuantity(count, "file")} skipped`,

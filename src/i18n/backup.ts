@@ -37,8 +37,7 @@ export const backup = {
 
   previewTitle: "Restore this backup?",
   createdAt: (date: string, time: string): string => `Made on ${date} at ${time}`,
-  downloads: "Downloaded afterwards",
-  downloadCount: (count: number): string => formatQuantity(count, "category", "categories"),
+  downloads: (size: string): string => `Downloaded afterwards · ${size}`,
   replaceTitle: "What it replaces",
   replaceMessage: (themeCount: number, listCount: number): string =>
     `Your ${formatQuantity(themeCount, "theme")}, ${formatQuantity(listCount, "list")} and settings on this phone. The photos, categories and folders that are already here stay.`,
@@ -70,7 +69,7 @@ export const backup = {
     live: "Install it on this phone",
   },
   searchGallery: "Look in my gallery",
-  openDirectories: "Grant folders",
+  openDirectories: "Open Folders",
   searchResult: (count: number): string =>
     count === 0 ? "Nothing more was found" : `${formatQuantity(count, "wallpaper")} found`,
   searchNeedsPermission: "Allow access to photos, then try again. Or add them again yourself.",

@@ -7,24 +7,18 @@ import { useConfirmDiscard } from "../../ui/useConfirmDiscard";
 import { CategoryStep } from "./CategoryStep";
 import { PickStep } from "./PickStep";
 import { SavingStep } from "./SavingStep";
-import type { Selection, WallpaperType } from "./selection";
+import type { Selection } from "./selection";
 import { SummaryStep } from "./SummaryStep";
 import { TypeStep } from "./TypeStep";
-import { useAddWizard } from "./useAddWizard";
-
-interface AddWizardScreenProps {
-  categoryId?: string;
-  /** Opens that picker at once, and returns to the calling screen at the end. */
-  initialType?: WallpaperType;
-}
+import { useAddWizard, type WizardParams } from "./useAddWizard";
 
 /** True if picking it again would take more than a tap or two. */
 function needsDiscardConfirmation(selection: Selection): boolean {
   return selection.type === "video" || (selection.type === "photos" && selection.files.length > 1);
 }
 
-export function AddWizardScreen({ categoryId, initialType }: AddWizardScreenProps): ReactElement {
-  const wizard = useAddWizard(categoryId);
+export function AddWizardScreen({ categoryId, initialType }: WizardParams): ReactElement {
+  const wizard = useAddWizard({ categoryId, initialType });
   const { state, setState, pick } = wizard;
   const confirmDiscard = useConfirmDiscard();
 

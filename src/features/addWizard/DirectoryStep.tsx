@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { strings } from "../../i18n";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
 import { Section } from "../../ui/Section";
 import type { DirectoryPreview } from "../directories/pickDirectory";
 import { SelectionCard } from "./SelectionCard";
@@ -20,6 +21,7 @@ const text = strings.addWizard;
 
 export function DirectoryStep(props: DirectoryStepProps): ReactElement {
   const { directory, isPicking, onPickAnother, onBack, onNext } = props;
+  const isEmpty = directory.fileCount + directory.subdirectoryCount === 0;
   const footer = (
     <>
       <Button
@@ -33,9 +35,16 @@ export function DirectoryStep(props: DirectoryStepProps): ReactElement {
   );
   return (
     <WizardPage stepNumber={2} title={text.directoryTitle} onBack={onBack} footer={footer}>
-      <Section note={text.directoryNote}>
+      <Section note={isEmpty ? undefined : text.directoryNote}>
         <SelectionCard selection={{ type: "directory", directory }} pictureHeight={220} />
       </Section>
+      {isEmpty && (
+        <EmptyState
+          icon="folder_open"
+          title={text.emptyDirectoryTitle}
+          message={text.emptyDirectoryMessage}
+        />
+      )}
       {directory.stored && <Banner message={text.directoryKnown} />}
     </WizardPage>
   );

@@ -1,3 +1,4 @@
+import { skipToken } from "@reduxjs/toolkit/query";
 import type { ReactElement } from "react";
 
 import { strings } from "../../i18n";
@@ -7,6 +8,7 @@ import { useFormat } from "../format/useFormat";
 import { ILLUSTRATION_PICTURES } from "../media/illustrations";
 import type { TaskProgress } from "../media/importResult";
 import { TaskProgressView } from "../media/TaskProgressView";
+import { useVideoFramesQuery } from "../video/queries";
 import { getSelectionThumbnails, type Selection } from "./selection";
 
 interface SavingStepProps {
@@ -22,7 +24,12 @@ export function SavingStep(props: SavingStepProps): ReactElement {
   const { selection, progress, isStopping, onCancel } = props;
   const { completedCount, totalCount } = progress;
   const { formatCount } = useFormat();
-  const thumbnails = getSelectionThumbnails(selection);
+  const { currentData: frameUris } = useVideoFramesQuery(
+    selection.type === "video"
+      ? { videoUri: selection.video.uri, timesMs: [selection.settings.startMs] }
+      : skipToken,
+  );
+  const thumbnails = frameUris ?? getSelectionThumbnails(selection);
 
   function describeProgress(): { label: string; detail: string } {
     if (selection.type === "video") {

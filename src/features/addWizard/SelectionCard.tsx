@@ -20,7 +20,7 @@ function getRowProps(selection: Exclude<Selection, { type: "video" }>): RowProps
     }
     case "live":
       return {
-        icon: "animation",
+        icon: "motion_photos_on",
         title: selection.installed?.name ?? "",
         subtitle: text.liveTitle,
       };

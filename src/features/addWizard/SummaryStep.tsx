@@ -7,6 +7,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import type { IconName } from "../../ui/Icon";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
+import { spacing } from "../../ui/tokens";
 import { FileList } from "../media/FileList";
 import type { ImportResult, SkipReason } from "../media/importResult";
 
@@ -41,19 +42,25 @@ const REASON_ICONS: Record<SkipReason, IconName> = {
 export function SummaryStep({ summary, onAddMore, onDone }: SummaryStepProps): ReactElement {
   const { result, categoryName, thumbnails, isMonitored } = summary;
   const { addedIds, relinkedIds, skippedFiles, isCancelled } = result;
-  const [headline = text.noPictures, ...details] = [
-    ...(addedIds.length > 0 ? [text.added(addedIds.length, categoryName)] : []),
-    ...(relinkedIds.length > 0 ? [text.relinked(relinkedIds.length)] : []),
-  ];
-  const message = [...details, ...(isMonitored ? [text.monitoring] : [])].join("\n");
-  const isSuccess = thumbnails.length > 0 || isMonitored;
+  const isAdded = addedIds.length > 0;
+  const relinkedText = relinkedIds.length > 0 ? text.relinked(relinkedIds.length) : null;
+  const headline = isAdded ? text.added(addedIds.length) : (relinkedText ?? text.noPictures);
+  const message = [
+    isAdded && text.addedTo(categoryName),
+    isAdded && relinkedText,
+    isMonitored && text.monitoring,
+    skippedFiles.some(({ reason }) => reason === "storageFull") && text.freeUpSpace,
+  ]
+    .filter(Boolean)
+    .join("\n");
+  const isSuccess = isAdded || relinkedText !== null || isMonitored;
   const title = isSuccess ? text.finishedTitle : text.nothingAddedTitle;
   const hasSkippedFiles = skippedFiles.length > 0;
 
   const outcome = (
     <EmptyState
       pictures={thumbnails}
-      icon={isMonitored ? "autorenew" : "hide_image"}
+      icon={isSuccess ? "check_circle" : "hide_image"}
       title={headline}
       message={message || undefined}
       style={hasSkippedFiles && styles.compact}
@@ -97,5 +104,5 @@ export function SummaryStep({ summary, onAddMore, onDone }: SummaryStepProps): R
 }
 
 const styles = StyleSheet.create({
-  compact: { paddingVertical: 12 },
+  compact: { paddingVertical: spacing.md },
 });

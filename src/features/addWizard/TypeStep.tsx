@@ -16,7 +16,7 @@ import { WizardPage } from "./WizardPage";
 const TYPE_ART: Record<WallpaperType, { icon: IconName; categoryIds: string[] }> = {
   photos: { icon: "photo_library", categoryIds: ["dusk"] },
   directory: { icon: "folder", categoryIds: ["spring", "autumn", "snow"] },
-  live: { icon: "animation", categoryIds: ["night"] },
+  live: { icon: "motion_photos_on", categoryIds: ["night"] },
   video: { icon: "play_arrow", categoryIds: ["storm"] },
 };
 const SINGLE_COLUMN_FONT_SCALE = 1.4;
@@ -42,7 +42,7 @@ function TypeCard({ type, isLoading, onPress }: TypeCardProps): ReactElement {
     >
       <Card style={styles.card}>
         <View>
-          <ThumbnailCollage sources={categoryIds.map(getCategoryCover)} height={168} />
+          <ThumbnailCollage sources={categoryIds.map(getCategoryCover)} height={200} />
           <View style={styles.badge}>
             <Surface kind="wallpaper">
               <Icon name={icon} />

@@ -33,6 +33,12 @@ export type WizardState =
     }
   | { step: "summary"; summary: ImportSummary; categoryId: string };
 
+export interface WizardParams {
+  categoryId?: string;
+  /** Opens that picker at once, and returns to the calling screen at the end. */
+  initialType?: WallpaperType;
+}
+
 export interface AddWizard {
   state: WizardState;
   setState: (state: WizardState) => void;
@@ -50,19 +56,22 @@ const text = strings.addWizard;
 function getDefaultDestination(
   database: Database,
   selection: Selection,
-  openedCategoryId: string | undefined,
+  params: WizardParams,
 ): Destination {
   if (selection.type === "directory" && selection.directory.stored) {
     const { categoryId, monitored } = selection.directory.stored;
     return { categoryId, monitored };
   }
   const isStill = selection.type === "photos" || selection.type === "directory";
-  const opened = getCategory(database, openedCategoryId ?? "");
+  const opened = getCategory(database, params.categoryId ?? "");
   // The two default categories each suit one kind, whichever of them the wizard was opened from.
   const isCustom =
     opened?.bundled === false && ![PHOTOS_CATEGORY_ID, LIVE_CATEGORY_ID].includes(opened.id);
   const defaultId = isStill ? PHOTOS_CATEGORY_ID : LIVE_CATEGORY_ID;
-  return { categoryId: isCustom ? opened.id : defaultId, monitored: false };
+  return {
+    categoryId: isCustom ? opened.id : defaultId,
+    monitored: selection.type === "directory" && params.initialType === "directory",
+  };
 }
 
 function summarizeImport(
@@ -74,7 +83,7 @@ function summarizeImport(
   return {
     result,
     categoryName: getCategory(database, categoryId)?.name ?? "",
-    thumbnails: shownIds.map((id) => getWallpaper(database, id)?.thumbUri ?? ""),
+    thumbnails: shownIds.flatMap((id) => getWallpaper(database, id)?.thumbUri || []),
     isMonitored: monitored && !result.isCancelled,
   };
 }
@@ -85,7 +94,7 @@ function isSameDirectory(a: Selection, b: Selection): boolean {
   );
 }
 
-export function useAddWizard(openedCategoryId: string | undefined): AddWizard {
+export function useAddWizard(params: WizardParams): AddWizard {
   const runtime = useRuntime();
   const { database } = runtime.storage;
   const [state, setState] = useState<WizardState>({ step: "type" });
@@ -148,7 +157,7 @@ export function useAddWizard(openedCategoryId: string | undefined): AddWizard {
     removePhoto: removePhoto.run,
     discard: discard.run,
     showCategoryStep(selection) {
-      const destination = getDefaultDestination(database, selection, openedCategoryId);
+      const destination = getDefaultDestination(database, selection, params);
       setState({ step: "category", selection, destination });
     },
     save: save.run,

@@ -24,7 +24,7 @@ const TYPE_ICONS: Record<MissingWallpaper["type"], IconName> = {
   edited: "tune",
   parentless: "tune",
   video: "movie",
-  live: "animation",
+  live: "motion_photos_on",
 };
 
 interface MissingListProps {

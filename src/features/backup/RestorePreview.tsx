@@ -5,10 +5,9 @@ import { useRuntime } from "../../store/StoreProvider";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
-import { ThumbnailCollage } from "../../ui/ThumbnailCollage";
+import { ThumbnailStrip } from "../../ui/ThumbnailStrip";
 import { getCategoryCover, getDownloadByteSize } from "../downloads/packCatalog";
 import { useFormat } from "../format/useFormat";
 import { countBackupContent } from "./backupContent";
@@ -61,13 +60,14 @@ export function RestorePreview({ backup, onCancel, onConfirm }: RestorePreviewPr
         />
       )}
       {downloadIds.length > 0 && (
-        <Section title={text.downloads}>
+        <Section title={text.downloads(formatByteSize(getDownloadByteSize(downloadIds)))}>
           <Card>
-            <ThumbnailCollage sources={downloadIds.slice(0, 5).map(getCategoryCover)} height={88} />
-            <Row
-              icon="download"
-              title={text.downloadCount(downloadIds.length)}
-              value={formatByteSize(getDownloadByteSize(downloadIds))}
+            <ThumbnailStrip
+              items={downloadIds.map((id) => ({
+                key: id,
+                source: getCategoryCover(id),
+                label: strings.builtIns.packCategoryNames[id] ?? id,
+              }))}
             />
           </Card>
         </Section>

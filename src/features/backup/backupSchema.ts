@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import { effectSetSchema } from "../../domain/effects";
-import { dateTimeSchema, nameSchema, orderSchema } from "../../domain/fields";
+import { nameSchema, orderSchema } from "../../domain/fields";
 import { settingsSchema } from "../../domain/settings";
 import { themeSchema } from "../../domain/theme";
+import { toIsoString } from "../../domain/time";
 import { originalReferenceSchema, videoClipSchema, videoScaleSchema } from "../../domain/wallpaper";
 
 export const BACKUP_FORMAT = "wallvane-backup";
@@ -11,6 +12,11 @@ export const BACKUP_VERSION = 1;
 
 /** IDs become file names and route segments, so they admit no separator and no dot. */
 const safeIdSchema = z.string().regex(/^[\w-]{1,100}$/);
+
+/** Some JSON tools rewrite dates with the local offset. */
+const dateTimeSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => (text.endsWith("Z") ? text : toIsoString(Date.parse(text))));
 
 const commonFields = { id: safeIdSchema, categoryId: safeIdSchema };
 const ownFields = { ...commonFields, createdAt: dateTimeSchema };

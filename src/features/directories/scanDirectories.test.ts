@@ -1,0 +1,337 @@
+import { createSampleImage } from "../../../dev/node/sampleImage";
+import {
+  addSharedPhotos,
+  grantAndImportDirectory,
+  listOwnTitles,
+  listOwnWallpapers,
+} from "../../../test/support/mediaFixtures";
+import { createTestRuntime, type TestRuntime } from "../../../test/support/testRuntime";
+import { MAX_WALLPAPER_COUNT } from "../../domain/limits";
+import { MINUTE_MS } from "../../domain/time";
+import type { WatchedDirectory } from "../../domain/watchedDirectory";
+import { countWallpapers } from "../../storage/wallpapers";
+import { listDirectories, updateDirectory } from "../../storage/watchedDirectories";
+import { deleteWallpapers } from "../library/deleteWallpapers";
+import { regrantDirectory, removeDirectory } from "./directoryOperations";
+import { scanDirectories } from "./scanDirectories";
+
+let app: TestRuntime;
+
+beforeEach(async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  app = await createTestRuntime();
+  await addSharedPhotos(app.phone, ["DCIM/Camera/a.jpg", "DCIM/Camera/b.jpg"]);
+});
+
+const rescan = (): Promise<void> => scanDirectories(app.runtime);
+const listTitles = (): string[] => listOwnTitles(app.runtime);
+
+function getFirstDirectory(): WatchedDirectory {
+  const [directory] = listDirectories(app.runtime.storage.database);
+  if (!directory) throw new Error("No directory is stored");
+  return directory;
+}
+
+function deleteFirstWallpaper(): Promise<void> {
+  return deleteWallpapers(app.runtime, [listOwnWallpapers(app.runtime)[0]?.id ?? ""]);
+}
+
+describe("importing a directory", () => {
+  test("references its files in place and decodes none", async () => {
+    await grantAndImportDirectory(app, "DCIM/Camera");
+
+    expect(listOwnWallpapers(app.runtime).map(({ uri }) => uri)).toEqual(
+      ["DCIM/Camera/a.jpg", "DCIM/Camera/b.jpg"].map((path) =>
+        app.phone.sharedStorage.getFileUri(path),
+      ),
+    );
+    expect(app.phone.decoder.state.decodeCount).toBe(0);
+  });
+
+  test("takes equal names in two subdirectories, and any extension or none", async () => {
+    const paths = ["x/same.jpg", "y/same.jpg", "upper.JPG", "phone.heic", "bare"];
+    await addSharedPhotos(
+      app.phone,
+      paths.map((path) => `Mixed/${path}`),
+    );
+    for (const format of ["webp", "avif"] as const) {
+      app.phone.sharedStorage.addFile(
+        `Mixed/${format}.${format}`,
+        await createSampleImage({ format }),
+      );
+    }
+
+    await grantAndImportDirectory(app, "Mixed");
+
+    expect(listTitles()).toEqual(["avif", "bare", "phone", "upper", "webp", "same", "same"]);
+  });
+
+  test("names an empty file and a text file, and sets the photo beside them", async () => {
+    await addSharedPhotos(app.phone, ["Bad/photo.jpg"]);
+    app.phone.sharedStorage.addFile("Bad/empty.jpg", "");
+    app.phone.sharedStorage.addFile("Bad/notes.jpg", "Not a picture");
+
+    const { skippedFiles, addedIds } = await grantAndImportDirectory(app, "Bad");
+
+    expect(skippedFiles).toEqual([
+      { name: "empty.jpg", reason: "empty" },
+      { name: "notes.jpg", reason: "notImage" },
+    ]);
+    expect(await app.runtime.engine.setWallpaper(addedIds[0] ?? "", "both")).toMatchObject({
+      status: "changed",
+      wallpaper: { title: "photo" },
+    });
+  });
+
+  test("leaves out thumbnails and trashed photos", async () => {
+    await addSharedPhotos(app.phone, ["DCIM/.thumbnails/1.jpg", "DCIM/Camera/.trashed-1-c.jpg"]);
+
+    await grantAndImportDirectory(app, "DCIM");
+
+    expect(listTitles()).toEqual(["a", "b"]);
+  });
+
+  test("goes 20 directories deep and names the 21st", async () => {
+    const path = `Deep/${"d/".repeat(20)}`;
+    await addSharedPhotos(app.phone, [`${path}in.jpg`, `${path}beyond/out.jpg`]);
+
+    const { skippedFiles } = await grantAndImportDirectory(app, "Deep");
+
+    expect(listTitles()).toEqual(["in"]);
+    expect(skippedFiles).toEqual([{ name: "beyond", reason: "tooDeep" }]);
+  });
+
+  test("stops at the library limit and names the rest", async () => {
+    const { database } = app.runtime.storage;
+    // The library's size is read from the categories' counters.
+    database.run("UPDATE categories SET hidden_count = ? WHERE id = 'live'", [
+      MAX_WALLPAPER_COUNT - countWallpapers(database) - 1,
+    ]);
+
+    const { skippedFiles } = await grantAndImportDirectory(app, "DCIM/Camera");
+
+    expect(countWallpapers(database)).toBe(MAX_WALLPAPER_COUNT);
+    expect(skippedFiles).toEqual([{ name: "b.jpg", reason: "libraryFull" }]);
+  });
+
+  test("keeps the finished batches of a cancelled import, and does not monitor it", async () => {
+    const image = await createSampleImage();
+    for (let index = 0; index < 600; index += 1) {
+      app.phone.sharedStorage.addFile(`Large/${index}.jpg`, image);
+    }
+    const controller = new AbortController();
+
+    const result = await grantAndImportDirectory(app, "Large", {
+      signal: controller.signal,
+      onProgress: ({ completedCount, totalCount }) => {
+        if (totalCount !== null && completedCount > 0) controller.abort();
+      },
+    });
+    await rescan();
+
+    expect(result.isCancelled).toBe(true);
+    expect(listTitles()).toHaveLength(250);
+  });
+
+  test("releases the grant if nothing was added and nothing is monitored", async () => {
+    await grantAndImportDirectory(app, "Empty", { monitored: false });
+
+    expect(app.phone.sharedStorage.state.grantedTreeUris).toEqual([]);
+  });
+
+  test("a second time brings back only what the user removed", async () => {
+    await grantAndImportDirectory(app, "DCIM/Camera");
+    await deleteFirstWallpaper();
+
+    const { skippedFiles } = await grantAndImportDirectory(app, "DCIM/Camera");
+
+    expect(listTitles()).toEqual(["b", "a"]);
+    expect(skippedFiles).toEqual([{ name: "b.jpg", reason: "duplicate" }]);
+  });
+});
+
+describe("overlapping directories", () => {
+  /** As on Android, each file's URI names the tree that it was listed under. */
+  beforeEach(() => {
+    const { directories, imageDecoder } = app.phone.services;
+    const listChildren = directories.listChildren.bind(directories);
+    jest.spyOn(directories, "listChildren").mockImplementation(async (treeUri, directoryUri) =>
+      (await listChildren(treeUri, directoryUri)).map((entry) => {
+        const [treeId, documentId] = [treeUri, entry.uri].map(encodeURIComponent);
+        const uri = `content://provider/tree/${treeId}/document/${documentId}`;
+        return entry.isDirectory ? entry : { ...entry, uri };
+      }),
+    );
+    jest
+      .spyOn(imageDecoder, "readHeaders")
+      .mockImplementation(async (uris) =>
+        uris.map(() => ({ width: 9, height: 16, mimeType: "image/jpeg" })),
+      );
+  });
+
+  test.each([
+    ["DCIM/Camera", "DCIM"],
+    ["DCIM", "DCIM/Camera"],
+  ])("%s and then %s add each photo once", async (firstPath, secondPath) => {
+    await grantAndImportDirectory(app, firstPath);
+    await grantAndImportDirectory(app, secondPath);
+    await addSharedPhotos(app.phone, ["DCIM/Camera/c.jpg"]);
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["a", "b", "c"]);
+  });
+
+  test("do not bring back a photo that the user removed", async () => {
+    await grantAndImportDirectory(app, "DCIM/Camera");
+    await grantAndImportDirectory(app, "DCIM");
+    await deleteFirstWallpaper();
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["b"]);
+  });
+});
+
+describe("a rescan", () => {
+  beforeEach(async () => {
+    await grantAndImportDirectory(app, "DCIM");
+    await app.phone.settle();
+  });
+
+  test("adds a new file with an old modification time once, also when two overlap", async () => {
+    app.phone.sharedStorage.addFile("DCIM/Camera/old.jpg", await createSampleImage(), 0);
+
+    await Promise.all([rescan(), rescan()]);
+
+    expect(listTitles()).toEqual(["a", "b", "old"]);
+  });
+
+  test("removes the wallpaper of a deleted file", async () => {
+    app.phone.sharedStorage.removeFile("DCIM/Camera/a.jpg");
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["b"]);
+  });
+
+  test("does not bring back a wallpaper that the user removed", async () => {
+    await deleteFirstWallpaper();
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["b"]);
+  });
+
+  test("of an unchanged directory reads no header and writes only the scan time", async () => {
+    app.phone.sharedStorage.addFile("DCIM/clip.mp4", "A video");
+    await rescan();
+    const { headerCount } = app.phone.decoder.state;
+    const topics: string[] = [];
+    app.runtime.storage.changes.subscribe((changedTopics) => topics.push(...changedTopics));
+
+    await rescan();
+
+    expect(app.phone.decoder.state.headerCount).toBe(headerCount);
+    expect(topics).not.toContain("wallpapers");
+  });
+
+  test("adds a file that was still being written at the last scan", async () => {
+    app.phone.sharedStorage.addFile("DCIM/c.jpg", "");
+    await rescan();
+    await addSharedPhotos(app.phone, ["DCIM/c.jpg"]);
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["a", "b", "c"]);
+  });
+
+  test("takes the new dimensions of a file that was edited in place", async () => {
+    const [{ id } = { id: "" }] = listOwnWallpapers(app.runtime);
+    app.phone.sharedStorage.addFile("DCIM/Camera/a.jpg", await createSampleImage({ width: 400 }));
+
+    await rescan();
+
+    expect(listOwnWallpapers(app.runtime)[0]).toMatchObject({ id, width: 400 });
+  });
+
+  test("skips a directory that is no longer watched", async () => {
+    updateDirectory(app.runtime.storage.database, getFirstDirectory().id, { monitored: false });
+    await addSharedPhotos(app.phone, ["DCIM/c.jpg"]);
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["a", "b"]);
+  });
+
+  test("without the grant marks the directory and removes nothing", async () => {
+    app.phone.sharedStorage.revokeAccess(getFirstDirectory().path);
+
+    await rescan();
+
+    expect(getFirstDirectory().accessLost).toBe(true);
+    expect(listTitles()).toEqual(["a", "b"]);
+  });
+
+  test("that fails halfway removes nothing", async () => {
+    const { state } = app.phone.sharedStorage;
+    state.unlistableUris.push(app.phone.sharedStorage.getDirectoryUri("DCIM/Camera"));
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["a", "b"]);
+  });
+
+  test("that hangs times out, and the next one succeeds", async () => {
+    jest
+      .spyOn(app.phone.services.directories, "listChildren")
+      .mockReturnValueOnce(new Promise(() => {}));
+    await addSharedPhotos(app.phone, ["DCIM/c.jpg"]);
+    const hangingScan = rescan();
+    await app.phone.advanceBy(MINUTE_MS);
+    await hangingScan;
+
+    await rescan();
+
+    expect(listTitles()).toEqual(["a", "b", "c"]);
+  });
+});
+
+describe("a directory that has lost its access", () => {
+  beforeEach(async () => {
+    await grantAndImportDirectory(app, "DCIM/Camera");
+    app.phone.sharedStorage.revokeAccess(getFirstDirectory().path);
+    await rescan();
+  });
+
+  function regrant(path: string): Promise<unknown> {
+    const treeUri = app.phone.sharedStorage.grantAccess(path);
+    return regrantDirectory(app.runtime, getFirstDirectory(), { treeUri, name: path });
+  }
+
+  test("works again once it is granted", async () => {
+    await regrant("DCIM/Camera");
+
+    expect(getFirstDirectory().accessLost).toBe(false);
+  });
+
+  test("keeps its wallpapers when it is granted at a new location", async () => {
+    const { disk, sharedStorage } = app.phone;
+    const [first, second] = listOwnWallpapers(app.runtime);
+    const uri = sharedStorage.addFile("Card/a.jpg", disk.get(first?.uri ?? "")?.bytes ?? "");
+
+    await regrant("Card");
+
+    expect(listOwnWallpapers(app.runtime)).toMatchObject([
+      { id: first?.id, uri, missing: false },
+      { id: second?.id, missing: true },
+    ]);
+  });
+
+  test("can be removed without touching its files", async () => {
+    await removeDirectory(app.runtime, getFirstDirectory());
+
+    expect(listTitles()).toEqual([]);
+    expect(app.phone.disk.listUris(app.phone.disk.roots.shared)).toHaveLength(2);
+  });
+});
