@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT_MS } from "../../../src/services/httpAssetSource";
 import type { Driver, Scene } from "../../driver/types";
 
 async function press({ page }: Driver, ...names: (string | RegExp)[]): Promise<void> {
@@ -158,6 +159,38 @@ const downloadScenes: Scene[] = [
         phone.device.isOnline = false;
       });
       await startDownload(driver, "rain");
+    },
+  },
+  {
+    name: "download-stalled",
+    async arrange(driver) {
+      await startStalledDownload(driver);
+      await driver.evaluate(({ phone }, delayMs) => phone.advanceBy(delayMs), REQUEST_TIMEOUT_MS);
+    },
+  },
+  {
+    name: "download-corrupt",
+    async arrange(driver) {
+      await driver.page.route("**/manifest.json", (route) => route.fulfill({ body: "<html>" }));
+      await startDownload(driver, "night");
+      await driver.page.getByText(/damaged/).waitFor();
+    },
+  },
+  {
+    name: "download-storage-full",
+    async arrange(driver) {
+      await driver.evaluate(({ phone }) => {
+        phone.disk.state.isFull = true;
+      });
+      await startDownload(driver, "night");
+      await driver.page.getByText(/out of space/).waitFor();
+    },
+  },
+  {
+    name: "download-removal",
+    async arrange(driver) {
+      await downloadDusk(driver);
+      await press(driver, "Category options", "Remove download");
     },
   },
   {
