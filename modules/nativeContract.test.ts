@@ -62,6 +62,10 @@ describe.each(moduleNames)("module %s", (moduleName) => {
     expect(findSignatures(typeScript, /^ {2}(\w+)\(([^)]*)\)/gm)).toEqual(kotlinSignatures);
   });
 
+  test("gives each Coroutine lambda the parameter list that selects its overload", () => {
+    expect(kotlin).not.toMatch(/ Coroutine \{(?!.*->$)/m);
+  });
+
   test("declares the Kotlin constants", () => {
     expect(findAll(typeScript, /readonly (\w+):/g)).toEqual(findAll(kotlin, /Constant\("(\w+)"/g));
   });

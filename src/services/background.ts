@@ -38,9 +38,12 @@ export type SystemEvent =
   | { type: "acceleration"; samples: AccelerationSample[] };
 
 export interface AlarmTimes {
-  /** Fires on time, even if the phone is asleep. Null cancels the alarm. */
+  /**
+   * Wakes the phone. Without exact-alarm access it is up to 10 minutes late, and up to an hour
+   * during Doze. A restricted standby bucket defers it further. Null cancels the alarm.
+   */
   wakingAtMs: number | null;
-  /** Fires when the phone is next awake. Null cancels the alarm. */
+  /** Also waits until the phone is awake and out of Doze. Null cancels the alarm. */
   nonWakingAtMs: number | null;
 }
 
