@@ -260,10 +260,8 @@ describe("relinking", () => {
       "pack-dusk-lake-3",
       "pack-dusk-lake-1",
     ]);
-    expect(getWallpaper(database, "pack-dusk-lake-2")).toMatchObject({
-      hidden: true,
-      missing: false,
-    });
+    const hiddenWallpaper = getWallpaper(database, "pack-dusk-lake-2");
+    expect(hiddenWallpaper).toMatchObject({ hidden: true, missing: false });
   });
 
   it("gives a restored row its file", async () => {
