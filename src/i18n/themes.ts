@@ -49,7 +49,7 @@ export const themes = {
     needsRule: "Add at least one rule before you activate this theme.",
     done: (name: string): string => `${name} is on`,
     doneWithOffer: (name: string, count: string, size: string): string =>
-      `${name} is on. ${count} more wallpapers are ready to download (${size}).`,
+      `${name} is on. It has ${count} more wallpapers (${size}).`,
     getMore: "Get them",
     noMatch: (name: string): string =>
       `${name} is on. No rule applies right now, so the wallpaper stays as it is.`,
@@ -57,10 +57,11 @@ export const themes = {
     changeFailed: (name: string): string => `${name} is on, but the wallpaper couldn't be changed.`,
     sourceEmpty: (name: string): string =>
       `${name} is on, but the rule that applies has no wallpapers yet.`,
-    firstChangeAt: (time: string): string => `First change: ${time}.`,
-    firstChangeOn: (triggers: string): string => `The first change comes ${triggers}.`,
+    firstChangeAt: (time: string): string => `Your wallpaper stays for now. First change: ${time}.`,
+    firstChangeOn: (triggers: string): string =>
+      `Your wallpaper stays for now. The first change comes ${triggers}.`,
     firstChangeAtOrOn: (time: string, triggers: string): string =>
-      `First change: ${time}, or sooner ${triggers}.`,
+      `Your wallpaper stays for now. First change: ${time}, or sooner ${triggers}.`,
     changeNow: "Change now",
     wait: "I'll wait",
   },

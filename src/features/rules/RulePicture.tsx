@@ -24,9 +24,12 @@ export function RulePicture({ rule, sources }: RulePictureProps): ReactElement |
   );
   if (!rule || wallpaper === undefined) return null;
   const uri = wallpaper?.kind === "static" ? wallpaper.uri : wallpaper?.thumbUri;
+  const picture = uri || findSource(sources, rule)?.thumbnails[0];
+  // An Image without a source would keep showing the previous picture.
+  if (!picture) return null;
   return (
     <Image
-      source={uri ?? findSource(sources, rule)?.thumbnails[0]}
+      source={picture}
       accessibilityLabel=""
       contentFit="cover"
       transition={isMotionReduced ? 0 : CROSS_FADE_DURATION_MS}

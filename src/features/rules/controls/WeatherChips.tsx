@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { type WeatherState, weatherStateSchema } from "../../../domain/weather";
 import { strings } from "../../../i18n";
@@ -6,20 +6,15 @@ import { Chip, ChipGroup } from "../../../ui/Chip";
 import { WEATHER_ICONS } from "../conditionIcons";
 import { controlStyles } from "./ControlPanel";
 
-interface WeatherChipsProps extends Omit<ComponentProps<typeof ChipGroup>, "children"> {
+interface WeatherChipsProps {
   role: "radio" | "checkbox";
   selection: readonly WeatherState[];
   onPress: (state: WeatherState) => void;
 }
 
-export function WeatherChips({
-  role,
-  selection,
-  onPress,
-  ...groupProps
-}: WeatherChipsProps): ReactElement {
+export function WeatherChips({ role, selection, onPress }: WeatherChipsProps): ReactElement {
   return (
-    <ChipGroup {...groupProps}>
+    <ChipGroup>
       {weatherStateSchema.options.map((state) => (
         <Chip
           key={state}
@@ -28,7 +23,7 @@ export function WeatherChips({
           label={strings.conditions.weather[state].name}
           isSelected={selection.includes(state)}
           onPress={() => onPress(state)}
-          style={!groupProps.isScrollable && controlStyles.gridChip}
+          style={controlStyles.gridChip}
         />
       ))}
     </ChipGroup>

@@ -15,7 +15,7 @@ import { listConditionTypes, listRuleDates, type Scenario } from "./scenario";
 const typeNames = strings.conditions.types;
 
 /** Beyond this share of the window the controls scroll, so that the picture stays visible. */
-const MAX_HEIGHT_SHARE = 0.22;
+const MAX_HEIGHT_SHARE = 0.21;
 
 const SWITCHES = [
   { type: "charging", field: "isCharging", label: typeNames.charging },
@@ -57,8 +57,6 @@ export function ScenarioControls({
     >
       {types.has("weather") && (
         <WeatherChips
-          isScrollable
-          style={styles.chipLine}
           role="radio"
           selection={[scenario.weatherState]}
           onPress={(weatherState) => onChange({ weatherState })}
@@ -121,7 +119,7 @@ export function ScenarioControls({
 }
 
 const styles = StyleSheet.create({
-  // Chip lines scroll to the screen's edges, and their touch targets overlap the gaps.
+  // The dates scroll to the screen's edges, and the chips' touch targets overlap the gaps.
   scrollView: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   chipLine: { marginHorizontal: -spacing.lg },
