@@ -147,6 +147,14 @@ describe("storage", () => {
     expect(await write.catch(isStorageFullError)).toBe(true);
   });
 
+  it("refuses to move a missing directory", async () => {
+    const { files } = (await createTestPhone()).services;
+
+    const move = files.move(`${files.cacheDirectory}a/`, `${files.documentDirectory}a/`);
+
+    await expect(move).rejects.toThrow("does not exist");
+  });
+
   it("hides a shared file once its directory grant is revoked", async () => {
     const { phone, services } = await createTestPhone();
     const uri = phone.sharedStorage.addFile("DCIM/a.jpg", "content");

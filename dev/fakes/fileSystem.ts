@@ -62,6 +62,7 @@ export function createFakeFileSystem(
       assertWritable(sourceUri);
       assertWritable(destinationUri);
       const uris = sourceUri.endsWith("/") ? disk.listUris(sourceUri) : [sourceUri];
+      if (uris.length === 0) throw new Error(`The directory ${sourceUri} does not exist`);
       const entries = uris.map((uri) => ({ uri, bytes: readBytes(uri) }));
       disk.remove(destinationUri);
       disk.remove(sourceUri);
@@ -79,6 +80,8 @@ export function createFakeFileSystem(
       if (!device.isOnline) throw new Error(`Unable to resolve host "${new URL(url).hostname}"`);
       const response = await fetch(url, { signal });
       if (!response.ok) throw new Error(`Unable to download ${url}: status ${response.status}`);
+      // A connection that drops during the body leaves this incomplete file behind.
+      await write(destinationUri, "");
       await write(destinationUri, new Uint8Array(await response.arrayBuffer()));
     },
   };

@@ -36,11 +36,14 @@ it("names a misspelled field instead of ignoring it", () => {
   expect(() => parseScenario({ ...example, evnets: [] })).toThrow('"evnets"');
 });
 
-it("reads a time with an offset and without seconds", () => {
-  const scenario = parseScenario({ ...example, startAt: "2027-05-03T10:00+02:00" });
+it.each(["2027-05-03T10:00+02:00", "2027-05-03 08:00:00Z", "2027-05-03T04:00:00.000-0400"])(
+  "reads the time %s",
+  (startAt) => {
+    const scenario = parseScenario({ ...example, startAt });
 
-  expect(scenario.startAt).toBe(Date.parse(example.startAt));
-});
+    expect(scenario.startAt).toBe(Date.parse(example.startAt));
+  },
+);
 
 it("reads a file with a byte order mark and CRLF line ends", () => {
   const text = `\uFEFF${JSON.stringify(example, null, 2).replaceAll("\n", "\r\n")}`;

@@ -22,11 +22,20 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+/** Logs often put a space before the time, and no colon in the offset. */
+function normalizeInstant(text: string): string {
+  return text.replace(/^([\d-]{10}) /, "$1T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+}
+
 /** Parses to milliseconds since the epoch. */
 const instantSchema = z
-  .union(
-    [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
-    "Expected an ISO date and time with Z or an offset, such as 2027-05-03T08:00:00Z",
+  .string()
+  .transform(normalizeInstant)
+  .pipe(
+    z.union(
+      [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+      "Expected an ISO date and time with Z or an offset, such as 2027-05-03T08:00:00Z",
+    ),
   )
   .transform(Date.parse);
 
