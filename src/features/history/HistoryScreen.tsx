@@ -42,7 +42,7 @@ function HistoryList(): ReactElement {
 
 export function HistoryScreen(): ReactElement {
   return (
-    <Screen title={text.title} body="list" actions={<HelpButton topic="home" />}>
+    <Screen title={text.title} body="list" actions={<HelpButton topic="history" />}>
       <HistoryList />
     </Screen>
   );
