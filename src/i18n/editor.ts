@@ -46,7 +46,7 @@ export const editor = {
 
   global: {
     title: "Global effects",
-    onSubtitle: "Added to every still image, after its own edits",
+    onSubtitle: "On every still image, after its edits",
     offSubtitle: "Give every still image the same look, like a dim or a blur behind your icons",
     saved: "Global effects saved",
     savedAndApplied: "Saved, and your wallpaper is updated",

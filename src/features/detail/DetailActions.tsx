@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
@@ -17,6 +17,9 @@ import type { WallpaperDetail } from "./queries";
 import { useSetNow } from "./useSetNow";
 
 const text = strings.detail;
+
+/** The button keeps its line when its spinner appears, and takes its own at a large font scale. */
+const PRIMARY_BUTTON_WIDTH = 130;
 
 interface DetailActionsProps {
   detail: WallpaperDetail;
@@ -40,6 +43,7 @@ export function DetailActions({
   onDeleted,
 }: DetailActionsProps): ReactElement {
   const { database } = useRuntime().storage;
+  const { fontScale } = useWindowDimensions();
   const requireProFor = useRequireProFor();
   const deleteWallpapers = useDeleteWallpapers();
   const setNow = useSetNow();
@@ -90,7 +94,7 @@ export function DetailActions({
         isDisabled={!isUsable}
         isLoading={setNow.isRunning}
         onPress={() => setNow.run(wallpaper)}
-        style={styles.primaryButton}
+        style={[styles.primaryButton, { flexBasis: PRIMARY_BUTTON_WIDTH * fontScale }]}
       />
     </View>
   );
@@ -106,6 +110,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
   },
   secondaryButton: { minWidth: 58 },
-  // A basis keeps the button on its line when the spinner or the lock appears.
-  primaryButton: { flexGrow: 1, flexBasis: 130, marginLeft: spacing.xs },
+  primaryButton: { flexGrow: 1, marginLeft: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { NEUTRAL_EFFECTS } from "../../domain/effects";
 import { strings } from "../../i18n";
@@ -9,7 +9,9 @@ import { darkPalette, radius, sizes, spacing } from "../../ui/tokens";
 import { type EffectDraft, useDraftSelector } from "./effectDraft";
 import { type Tool, TOOL_ICONS, TOOLS } from "./tools";
 
-const TOOL_WIDTH = 64;
+/** A fraction, so that a cut-off button shows that the toolbar scrolls. */
+const VISIBLE_TOOL_COUNT = 5.6;
+const MAX_TOOL_WIDTH = 80;
 
 interface ToolbarProps {
   draft: EffectDraft;
@@ -27,6 +29,7 @@ function ToolButton({
     draft,
     ({ effects }) => tool !== "presets" && effects[tool] !== NEUTRAL_EFFECTS[tool],
   );
+  const minWidth = Math.min(MAX_TOOL_WIDTH, useWindowDimensions().width / VISIBLE_TOOL_COUNT);
   const label = strings.editor.tools[tool];
   return (
     <View>
@@ -43,7 +46,7 @@ function ToolButton({
           playHaptic("tick");
           onSelect(tool);
         }}
-        style={styles.button}
+        style={[styles.button, { minWidth }]}
       />
       {isChanged && <View style={styles.changeDot} />}
     </View>
@@ -69,8 +72,8 @@ export function Toolbar(props: ToolbarProps): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { marginHorizontal: -spacing.lg },
-  content: { gap: spacing.xs, paddingHorizontal: 10, paddingVertical: spacing.xs },
-  button: { minWidth: TOOL_WIDTH },
+  content: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  button: { paddingHorizontal: 2 },
   changeDot: {
     position: "absolute",
     top: 0,
