@@ -14,7 +14,7 @@ export const rules = {
   chooseCondition: "Choose a condition",
   conditionType: (name: string): string => `Condition: ${name}`,
   reading: (value: string): string => `Now: ${value}`,
-  alwaysHint: "Applies whenever no rule above it does",
+  alwaysHint: "When no rule above applies",
   openFailed: "Couldn't open that. Try again.",
 
   controls: {

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { type AnnualDate, getMaxDayOfMonth } from "../../domain/condition";
 import { strings } from "../../i18n";
 import { Button, type ButtonProps } from "../../ui/Button";
+import { ButtonRow } from "../../ui/ButtonRow";
 import { Card } from "../../ui/Card";
 import { Section } from "../../ui/Section";
 import { Sheet } from "../../ui/Sheet";
@@ -41,13 +42,14 @@ export function AnnualDateSheet({
       message={message}
       onClose={() => onResolve(null)}
       footer={
-        <>
+        <ButtonRow>
+          {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
           <Button
             label={text.useDate(strings.conditions.date(date))}
             onPress={() => onResolve(date)}
+            style={styles.confirmButton}
           />
-          {secondaryAction && <Button variant="text" isCompact {...secondaryAction} />}
-        </>
+        </ButtonRow>
       }
     >
       <Section note={isLeapDay ? text.leapDayHint : undefined}>
@@ -80,4 +82,7 @@ export function AnnualDateSheet({
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm },
+  confirmButton: { flexGrow: 1 },
+});

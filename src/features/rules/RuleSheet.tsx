@@ -9,6 +9,7 @@ import { getRuleConditions, isUnconditional, type Rule } from "../../domain/them
 import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
 import { Button } from "../../ui/Button";
+import { ButtonRow } from "../../ui/ButtonRow";
 import { Sheet } from "../../ui/Sheet";
 import { spacing, wallpaperPalette } from "../../ui/tokens";
 import { useSnackbar } from "../../ui/useSnackbar";
@@ -27,6 +28,9 @@ const text = strings.rules;
 
 /** The share of the window's height that stays free for the wallpaper. */
 const PICTURE_HEIGHT_SHARE = 0.14;
+
+/** In a shorter window, or with larger text, the sentence scrolls to leave room for the controls. */
+const MIN_PINNED_TITLE_HEIGHT = 700;
 
 export interface RuleSheetProps {
   initialRule: Rule;
@@ -86,12 +90,12 @@ export function RuleSheet({
       <Sheet
         isOpen={isFocused}
         isDirty={JSON.stringify(rule) !== JSON.stringify(initialRule)}
-        isTitlePinned={fontScale <= 1.3}
+        isTitlePinned={windowHeight / fontScale >= MIN_PINNED_TITLE_HEIGHT}
         topGap={windowHeight * PICTURE_HEIGHT_SHARE}
         title={describeRuleSentence(rule, sourceName, format)}
         onClose={onClose}
         footer={
-          <View style={styles.buttons}>
+          <ButtonRow>
             {onDelete && (
               <Button
                 variant="tonal"
@@ -102,7 +106,7 @@ export function RuleSheet({
               />
             )}
             <Button label={common.done} onPress={submitRule} style={styles.doneButton} />
-          </View>
+          </ButtonRow>
         }
       >
         <View style={styles.conditions}>
@@ -148,6 +152,5 @@ const styles = StyleSheet.create({
   conditions: { gap: spacing.md },
   // The touch target is taller than the label, and overlaps the gaps around it.
   addButton: { alignSelf: "flex-start", marginVertical: -spacing.md },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   doneButton: { flexGrow: 1 },
 });

@@ -137,7 +137,7 @@ describe("trying a theme", () => {
     fireEvent(screen.getByRole("slider"), "valueChange", 22 * 60);
     await perform();
 
-    expect(screen.getByText("Night, 21:00 to 06:00 → Night")).toBeOnTheScreen();
+    expect(screen.getByText("21:00 to 06:00 → Night")).toBeOnTheScreen();
     expect(countRowChanges()).toEqual(rowChangeCount);
     expect(phone.wallpaper.writes).toHaveLength(0);
   });

@@ -1,5 +1,6 @@
 import type { RuleFields, ThemeFields } from "../../../dev/sampleData";
 import type { Condition } from "../../../src/domain/condition";
+import { MAX_RULE_COUNT } from "../../../src/domain/limits";
 import type { Driver, Scene } from "../../driver/types";
 
 function createRule(
@@ -142,6 +143,13 @@ const editorScenes: Scene[] = [
     },
   },
   {
+    name: "theme-editor-rule-limit",
+    async arrange(driver) {
+      await openEditor(driver, Array(MAX_RULE_COUNT).fill(createRule(NIGHT, "night")));
+      await pressButton(driver, "Add rule");
+    },
+  },
+  {
     name: "theme-editor-warnings",
     arrange: (driver) =>
       openEditor(driver, [
@@ -155,6 +163,13 @@ const editorScenes: Scene[] = [
 const ruleScenes: Scene[] = [
   defineScene("rule-new", "/themes/edit", "Add rule"),
   defineScene("rule-custom-interval", "/themes/edit", "Add rule", "Custom"),
+  defineScene(
+    "rule-discard",
+    "/themes/edit?themeId=seasons",
+    /→/,
+    "Add another condition",
+    "Hide sheet",
+  ),
   defineScene("rule-no-location", "/themes/edit?themeId=day-night", /→/),
   defineScene("rule-date-picker", "/themes/edit?themeId=seasons", /→/, /^From/),
   ...CONDITION_RULES.map((rule): Scene => ({
@@ -177,6 +192,10 @@ const ruleScenes: Scene[] = [
       await openRule(driver, createRule(ALWAYS, "dawn", { triggers: ["unlock", "interval"] }));
       await driver.page.getByText("The wallpaper also changes").scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: "rule-source-notices",
+    arrange: (driver) => openRule(driver, createRule(ALWAYS, "space")),
   },
   {
     name: "rule-invalid",

@@ -110,21 +110,6 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
       }
       lastRow={
         <>
-          {rules.length === 0 && (
-            <>
-              <EmptyState
-                title={text.noRulesTitle}
-                message={text.noRulesMessage}
-                pictures={ILLUSTRATION_CATEGORY_IDS.map(
-                  (sourceId) =>
-                    findSource(sources, { sourceType: "category", sourceId })?.thumbnails[0] ??
-                    null,
-                )}
-                style={styles.emptyState}
-              />
-              <Divider />
-            </>
-          )}
           <Row
             color="accent"
             title={strings.rules.addRule}
@@ -135,6 +120,21 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
             }
             onPress={editing.addRule}
           />
+          {rules.length === 0 && (
+            <>
+              <Divider />
+              <EmptyState
+                title={text.noRulesTitle}
+                message={text.noRulesMessage}
+                pictures={ILLUSTRATION_CATEGORY_IDS.map(
+                  (sourceId) =>
+                    findSource(sources, { sourceType: "category", sourceId })?.thumbnails[0] ??
+                    null,
+                )}
+                style={styles.emptyState}
+              />
+            </>
+          )}
         </>
       }
     />

@@ -89,6 +89,13 @@ describe("Theme Editor", () => {
     expect(screen.getAllByText(/→/)[0]).toHaveTextContent("Charging → Storm");
   });
 
+  test("asks before leaving with unsaved changes", async () => {
+    const { press, pressLabel } = await renderEditor([ALWAYS_RULE]);
+    await pressLabel("Lock");
+    await press("Back");
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
   test("names the limit of rules", async () => {
     jest.spyOn(console, "warn").mockImplementation();
     const { pressText } = await renderEditor(Array(MAX_RULE_COUNT).fill(CHARGING_RULE));

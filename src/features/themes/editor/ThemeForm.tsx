@@ -9,13 +9,13 @@ import { strings } from "../../../i18n";
 import { common } from "../../../i18n/common";
 import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
+import { ButtonRow } from "../../../ui/ButtonRow";
 import { IconButton } from "../../../ui/IconButton";
 import { navigateBack } from "../../../ui/navigateBack";
 import { Screen } from "../../../ui/Screen";
 import { Section } from "../../../ui/Section";
 import { SegmentedControl } from "../../../ui/SegmentedControl";
 import { TextField } from "../../../ui/TextField";
-import { spacing } from "../../../ui/tokens";
 import { useAction } from "../../../ui/useAction";
 import { useDiscardGuard } from "../../../ui/useDiscardGuard";
 import { useSnackbar } from "../../../ui/useSnackbar";
@@ -117,7 +117,7 @@ export function ThemeForm({
           </>
         }
         footer={
-          <View style={styles.buttons}>
+          <ButtonRow>
             {draft.rules.length > 0 && (
               <Button
                 variant="tonal"
@@ -132,7 +132,7 @@ export function ThemeForm({
               onPress={save.run}
               style={styles.saveButton}
             />
-          </View>
+          </ButtonRow>
         }
       >
         <RuleList
@@ -176,6 +176,5 @@ export function ThemeForm({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   saveButton: { flexGrow: 1 },
 });

@@ -10,12 +10,14 @@ import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
 import { spacing } from "../../../ui/tokens";
 import { WallpaperScreen } from "../../../ui/WallpaperScreen";
+import { useFormat } from "../../format/useFormat";
+import { HelpButton } from "../../help/HelpButton";
 import type { SourceSummary } from "../../library/queries";
 import { getConditionIcon } from "../../rules/conditionIcons";
+import { describeRuleBriefly } from "../../rules/describeConditions";
 import { useEvaluatedRulesQuery } from "../../rules/queries";
 import { RulePicture } from "../../rules/RulePicture";
 import { findSource } from "../../rules/sources";
-import { useRuleDescriptions } from "../../rules/useRuleDescriptions";
 import { DayScrubber } from "./DayScrubber";
 import { findSelectedRule } from "./daySegments";
 import { createScenario, getScenarioReadings, listConditionTypes } from "./scenario";
@@ -40,7 +42,7 @@ export function ThemeTrial({
   presentReadings,
   footer,
 }: ThemeTrialProps): ReactElement {
-  const { describeRule } = useRuleDescriptions();
+  const format = useFormat();
   const [scenario, setScenario] = useState(() => createScenario(presentReadings));
   const readings = getScenarioReadings(scenario, presentReadings);
   const { data: explanations } = useEvaluatedRulesQuery({ rules, overrides: readings });
@@ -51,6 +53,7 @@ export function ThemeTrial({
   return (
     <WallpaperScreen
       backIcon="close"
+      actions={<HelpButton topic="themeTrial" />}
       background={<RulePicture rule={rule} sources={sources} />}
       top={
         <>
@@ -62,7 +65,7 @@ export function ThemeTrial({
               <>
                 <Icon name={getConditionIcon(rule.condition)} size={18} />
                 <Text variant="label" numberOfLines={2} style={styles.winnerText}>
-                  {strings.themes.editor.rule(describeRule(rule), source.name)}
+                  {strings.themes.editor.rule(describeRuleBriefly(rule, format), source.name)}
                 </Text>
               </>
             )}
