@@ -83,7 +83,9 @@ function beginFilterLayer(
     // Clamping repeats the edge pixels, so that the blur does not fade at the edges.
     if (sigma > 0)
       paint.setImageFilter(track(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp)));
-    canvas.saveLayer(paint, { x: 0, y: 0, ...size });
+    // The native saveLayer reads freed memory if its bounds are a plain object.
+    const bounds = Skia.XYWHRect(0, 0, size.width, size.height);
+    canvas.saveLayer(paint, bounds);
   });
 }
 
