@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { strings } from "../../i18n";
 import type { PickedFile } from "../../services/media";
-import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
 import { Surface } from "../../ui/palette";
 import { useListContentStyle } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { Thumbnail } from "../../ui/Thumbnail";
 import { radius, sizes, spacing } from "../../ui/tokens";
+import { FooterButtons } from "./FooterButtons";
 import { WizardPage } from "./WizardPage";
 
 interface PhotosStepProps {
@@ -28,17 +28,10 @@ export function PhotosStep(props: PhotosStepProps): ReactElement {
   const { files, isPicking, onPickMore, onRemove, onBack, onNext } = props;
   const contentStyle = useListContentStyle({ hasFooter: true });
   const footer = (
-    <View style={styles.footer}>
-      <Button
-        variant="tonal"
-        icon="add"
-        label={text.addMore}
-        isLoading={isPicking}
-        onPress={onPickMore}
-        style={styles.button}
-      />
-      <Button label={strings.common.next} onPress={onNext} style={styles.button} />
-    </View>
+    <FooterButtons
+      secondary={{ icon: "add", label: text.addMore, isLoading: isPicking, onPress: onPickMore }}
+      primary={{ label: strings.common.next, onPress: onNext }}
+    />
   );
   return (
     <WizardPage
@@ -96,6 +89,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   note: { padding: spacing.md },
-  footer: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: "40%" },
 });

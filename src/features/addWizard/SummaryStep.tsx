@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { strings } from "../../i18n";
-import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import type { IconName } from "../../ui/Icon";
 import { Screen } from "../../ui/Screen";
@@ -10,6 +9,7 @@ import { Section } from "../../ui/Section";
 import { spacing } from "../../ui/tokens";
 import { FileList } from "../media/FileList";
 import type { ImportResult, SkipReason } from "../media/importResult";
+import { FooterButtons } from "./FooterButtons";
 
 export interface ImportSummary {
   result: ImportResult;
@@ -67,10 +67,10 @@ export function SummaryStep({ summary, onAddMore, onDone }: SummaryStepProps): R
     />
   );
   const footer = (
-    <>
-      <Button variant="text" label={text.addMoreWallpapers} onPress={onAddMore} />
-      <Button label={strings.common.done} onPress={onDone} />
-    </>
+    <FooterButtons
+      secondary={{ icon: "add", label: text.addMoreWallpapers, onPress: onAddMore }}
+      primary={{ label: strings.common.done, onPress: onDone }}
+    />
   );
   return (
     <Screen

@@ -19,6 +19,9 @@ const TYPE_ART: Record<WallpaperType, { icon: IconName; categoryIds: string[] }>
   live: { icon: "motion_photos_on", categoryIds: ["night"] },
   video: { icon: "play_arrow", categoryIds: ["storm"] },
 };
+/** The header and the texts of both rows, so that all four types fit without scrolling. */
+const HEIGHT_WITHOUT_PICTURES = 420;
+const MIN_PICTURE_HEIGHT = 96;
 const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 interface TypeCardProps {
@@ -29,7 +32,8 @@ interface TypeCardProps {
 
 function TypeCard({ type, isLoading, onPress }: TypeCardProps): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
+  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, (height - HEIGHT_WITHOUT_PICTURES) / 2);
   const { icon, categoryIds } = TYPE_ART[type];
   const { title, description } = strings.addWizard.types[type];
   return (
@@ -42,7 +46,7 @@ function TypeCard({ type, isLoading, onPress }: TypeCardProps): ReactElement {
     >
       <Card style={styles.card}>
         <View>
-          <ThumbnailCollage sources={categoryIds.map(getCategoryCover)} height={200} />
+          <ThumbnailCollage sources={categoryIds.map(getCategoryCover)} height={pictureHeight} />
           <View style={styles.badge}>
             <Surface kind="wallpaper">
               <Icon name={icon} />

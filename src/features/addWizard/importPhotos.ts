@@ -15,16 +15,7 @@ import { inspectImages } from "../media/inspectImages";
 import { type MediaContext, runExclusively } from "../media/mediaContext";
 import { withMediaJournal } from "../media/mediaJournal";
 import { matchMissingPhotos } from "../media/missingPhotos";
-
-/** The picker's copies are in the cache directory; the user's originals are not touched. */
-export async function removePickedFiles(
-  files: FileSystem,
-  pickedFiles: readonly PickedFile[],
-): Promise<void> {
-  for (const { uri } of pickedFiles.filter((file) => file.uri.startsWith(files.cacheDirectory))) {
-    await files.remove(uri).catch((cause: unknown) => logFailure(`Cannot remove ${uri}`, cause));
-  }
-}
+import { removePickedFiles } from "../media/removePickedFiles";
 
 async function hasSameContent(
   files: FileSystem,

@@ -12,7 +12,8 @@ import { createImportResult, type ImportResult, type TaskOptions } from "../medi
 import { type ClipSettings, createDefaultClipSettings } from "../video/clipSettings";
 import { pickVideo } from "../video/pickVideo";
 import { saveVideoWallpaper } from "../video/saveVideoWallpaper";
-import { importPhotos, removePickedFiles } from "./importPhotos";
+import { removePickedFiles } from "../media/removePickedFiles";
+import { importPhotos } from "./importPhotos";
 
 export const WALLPAPER_TYPES = ["photos", "directory", "live", "video"] as const;
 export type WallpaperType = (typeof WALLPAPER_TYPES)[number];

@@ -10,7 +10,7 @@ import { useRuntime } from "../../store/StoreProvider";
 import { playHaptic } from "../../ui/haptics";
 import { useAction } from "../../ui/useAction";
 import type { ImportResult, TaskProgress } from "../media/importResult";
-import { removePickedFiles } from "./importPhotos";
+import { removePickedFiles } from "../media/removePickedFiles";
 import {
   type Destination,
   discardSelection,

@@ -4,7 +4,7 @@ import { UserError } from "../../domain/errors";
 import { MAX_BACKUP_BYTE_SIZE } from "../../domain/limits";
 import { strings } from "../../i18n";
 import type { Services } from "../../services/services";
-import { removePickedFiles } from "../addWizard/importPhotos";
+import { removePickedFiles } from "../media/removePickedFiles";
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, backupSchema } from "./backupSchema";
 import { findBrokenReference } from "./findBrokenReference";
 

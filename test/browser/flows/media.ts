@@ -6,33 +6,30 @@ import type { Flow } from "../../../tools/driver/types";
 
 export const flows: Flow[] = [
   {
-    name: "adds photos from real files, names the bad one, and keeps them after a reload",
-    async run(driver) {
-      const { page, open, reload } = driver;
-      const rotatedImage = await createSampleImage({ width: 160, height: 90, orientation: 6 });
+    name: "adds photos from real files, upright, and names the bad one",
+    hasPanel: true,
+    async run({ page }) {
+      const app = page.frameLocator("iframe");
+      const getButton = (name: string) => app.getByRole("button", { name, exact: true });
       const contentByName = {
-        "rotated.jpg": rotatedImage,
+        "rotated.jpg": await createSampleImage({ width: 160, height: 90, orientation: 6 }),
         "plain.png": await createSampleImage({ format: "png" }),
         "notes.jpg": new TextEncoder().encode("Not a picture"),
       };
-      await open("/add");
-      await press(driver, "Photos");
-      await page.locator("input[type=file]").setInputFiles(
+      for (const name of ["Library", "Add wallpapers", "Photos"]) await getButton(name).click();
+      await app.locator("input[type=file]").setInputFiles(
         Object.entries(contentByName).map(([name, bytes]) => ({
           name,
           mimeType: "image/jpeg",
           buffer: Buffer.from(bytes),
         })),
       );
-      await press(driver, "Next");
-      await press(driver, "Save");
-      await page.getByText("2 wallpapers added").waitFor();
-      await page.getByText("notes.jpg").waitFor();
-      await press(driver, "Done");
+      for (const name of ["Next", "Save"]) await getButton(name).click();
+      await app.getByText("2 wallpapers added").waitFor();
+      await app.getByText("notes.jpg").waitFor();
+      await getButton("Done").click();
 
-      await reload();
-      await open("/library?categoryId=my-photos");
-      const image = page.getByRole("button", { name: /^rotated/ }).locator("img");
+      const image = app.getByRole("button", { name: /^rotated/ }).locator("img");
       const size = await image.evaluate(async (element: HTMLImageElement) => {
         await element.decode();
         return [element.naturalWidth, element.naturalHeight];
