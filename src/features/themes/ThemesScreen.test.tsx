@@ -37,6 +37,17 @@ describe("activation", () => {
     expect(screen.getByText(/but the wallpaper couldn't be changed/)).toBeOnTheScreen();
   });
 
+  test("offers the download when the matching category is still empty", async () => {
+    const testRuntime = await createTestRuntime();
+    addTheme(testRuntime.runtime, [{ sourceType: "category", sourceId: "true-black" }]);
+    const { press } = await renderApp("/themes", testRuntime);
+    await press("Activate My theme");
+    expect(screen.getByText(/the rule that applies has no wallpapers yet/)).toBeOnTheScreen();
+
+    await press("Get them");
+    expect(screen.getByText(/Download True Black/)).toBeOnTheScreen();
+  });
+
   test("refuses a theme without rules", async () => {
     jest.spyOn(console, "warn").mockImplementation();
     const testRuntime = await createTestRuntime();

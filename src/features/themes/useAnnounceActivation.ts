@@ -73,17 +73,18 @@ export function useAnnounceActivation(): (theme: Theme, result: ActivationResult
     const { name } = theme;
     const problemMessage = result && findProblemMessage(name, result);
     const offer = getDownloadOffer(listCategories(storage.database), listCategoryIds(theme));
-    if (problemMessage || !offer) {
+    // A category that has not been downloaded is empty, and then the offer is the remedy.
+    const isSourceEmpty = result?.status === "failed" && result.failureCode === "sourceEmpty";
+    if (!offer || (problemMessage && !isSourceEmpty)) {
       showSnackbar({ message: problemMessage ?? text.done(name) });
       return;
     }
+    const { assetCount, byteSize, categoryIds } = offer;
     showSnackbar({
-      message: text.doneWithOffer(
-        name,
-        formatCount(offer.assetCount),
-        formatByteSize(offer.byteSize),
-      ),
-      action: { label: text.getMore, onPress: () => offerDownloads.run(offer.categoryIds) },
+      message:
+        problemMessage ??
+        text.doneWithOffer(name, formatCount(assetCount), formatByteSize(byteSize)),
+      action: { label: text.getMore, onPress: () => offerDownloads.run(categoryIds) },
     });
   };
 }
