@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { AppProviders } from "./AppProviders";
 import { resumeRelinking } from "./features/backup/relinkWallpapers";
+import { rescanOnGalleryChange } from "./features/directories/rescanOnGalleryChange";
 import { ErrorBoundary } from "./features/recovery/ErrorBoundary";
 import { RecoveryScreen } from "./features/recovery/RecoveryScreen";
 import type { AppComponents } from "./services/components";
@@ -29,7 +30,9 @@ function Startup({ services, components, getRuntime }: AppRootProps): ReactEleme
     });
   }, [getRuntime]);
   useEffect(() => {
-    if (runtime) resumeRelinking(runtime);
+    if (!runtime) return;
+    resumeRelinking(runtime);
+    return rescanOnGalleryChange(runtime);
   }, [runtime]);
 
   if (runtime) {

@@ -15,6 +15,7 @@ export const addWizard = {
   },
   pickFailed: "Couldn't open that. Try again.",
 
+  defaultPhotoTitle: "Photo",
   photosTitle: "Your photos",
   photosSubtitle: (count: number): string => `${formatQuantity(count, "photo")} chosen`,
   addMore: "Choose more",

@@ -43,6 +43,14 @@ test("a copy refers to its original, and the picker's copy is removed", async ()
   expect(app.phone.disk.listUris(app.phone.disk.roots.cache)).toEqual([]);
 });
 
+test("a photo that the system picker names by number gets a readable title", async () => {
+  await addSharedPhotos(app.phone, ["DCIM/1000004217.jpg"]);
+
+  await pickAndImportPhotos(app, ["DCIM/1000004217.jpg"]);
+
+  expect(listOwnTitles(app.runtime)).toEqual(["Photo 4217"]);
+});
+
 test("a rotated photo has its upright dimensions", async () => {
   const image = await createSampleImage({ width: 160, height: 90, orientation: 6 });
   app.phone.sharedStorage.addFile("DCIM/rotated.jpg", image);

@@ -2,6 +2,7 @@ import { createId } from "../../domain/createId";
 import { MAX_WALLPAPER_COUNT } from "../../domain/limits";
 import { toIsoString } from "../../domain/time";
 import { createWallpaper } from "../../domain/wallpaper";
+import { strings } from "../../i18n";
 import { type FileSystem, isStorageFullError } from "../../services/files";
 import type { ImageHeader } from "../../services/images";
 import { logFailure } from "../../services/logger";
@@ -9,7 +10,7 @@ import type { PickedFile } from "../../services/media";
 import { getAppDirectories } from "../../storage/paths";
 import { linkWallpaperFiles, listPhotosByByteSize } from "../../storage/photoFiles";
 import { countWallpapers, insertWallpapers } from "../../storage/wallpapers";
-import { getCopyName, getTitle } from "../media/fileNames";
+import { getCopyName, getPickedTitle } from "../media/fileNames";
 import { createImportResult, type ImportResult, type TaskOptions } from "../media/importResult";
 import { inspectImages } from "../media/inspectImages";
 import { type MediaContext, runExclusively } from "../media/mediaContext";
@@ -46,7 +47,7 @@ async function storeCopy(
     kind: "static",
     origin: "user",
     categoryId,
-    title: getTitle(original.name),
+    title: getPickedTitle(original.name, strings.addWizard.defaultPhotoTitle),
     uri,
     thumbUri: uri,
     width: header.width,

@@ -13,6 +13,7 @@ import { Section } from "../../ui/Section";
 import { spacing } from "../../ui/tokens";
 import { useAction } from "../../ui/useAction";
 import { useFormat } from "../format/useFormat";
+import { HelpButton } from "../help/HelpButton";
 import { ILLUSTRATION_PICTURES } from "../media/illustrations";
 import type { TaskProgress } from "../media/importResult";
 import { TaskProgressView } from "../media/TaskProgressView";
@@ -111,7 +112,12 @@ export function BackupScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={text.title} subtitle={text.subtitle} footer={footer}>
+    <Screen
+      title={text.title}
+      subtitle={text.subtitle}
+      actions={<HelpButton topic="backup" />}
+      footer={footer}
+    >
       {state.refusal !== undefined && (
         <Banner
           tone="error"

@@ -9,6 +9,7 @@ import { ErrorState } from "../../ui/ErrorState";
 import { LoadingState } from "../../ui/LoadingState";
 import { Screen } from "../../ui/Screen";
 import { useAction } from "../../ui/useAction";
+import { HelpButton } from "../help/HelpButton";
 import { ILLUSTRATION_PICTURES } from "../media/illustrations";
 import { DirectoryCard } from "./DirectoryCard";
 import { detectLostAccess } from "./directoryOperations";
@@ -46,6 +47,7 @@ export function DirectoriesScreen(): ReactElement {
     <Screen
       title={text.title}
       subtitle={directories?.length ? text.subtitle : undefined}
+      actions={<HelpButton topic="directories" />}
       footer={<Button icon="create_new_folder" label={text.add} onPress={openWizard} />}
     >
       {renderBody()}

@@ -13,6 +13,7 @@ import { countWallpapers } from "../../storage/wallpapers";
 import { listDirectories, updateDirectory } from "../../storage/watchedDirectories";
 import { deleteWallpapers } from "../library/deleteWallpapers";
 import { regrantDirectory, removeDirectory } from "./directoryOperations";
+import { rescanOnGalleryChange } from "./rescanOnGalleryChange";
 import { scanDirectories } from "./scanDirectories";
 
 let app: TestRuntime;
@@ -205,6 +206,16 @@ describe("a rescan", () => {
     await Promise.all([rescan(), rescan()]);
 
     expect(listTitles()).toEqual(["a", "b", "old"]);
+  });
+
+  test("follows a gallery change without the system's event", async () => {
+    app.phone.permissions.state.statuses.media = "granted";
+    app.phone.sharedStorage.state.isMediaWatchEnabled = false;
+    rescanOnGalleryChange(app.runtime);
+
+    await app.phone.sharedStorage.takePhoto("DCIM/c.jpg", await createSampleImage());
+
+    expect(listTitles()).toEqual(["a", "b", "c"]);
   });
 
   test("removes the wallpaper of a deleted file", async () => {

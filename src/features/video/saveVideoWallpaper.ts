@@ -11,6 +11,7 @@ import { insertVideoClip } from "../../storage/videoClips";
 import { insertWallpapers } from "../../storage/wallpapers";
 import type { Runtime } from "../../store/runtime";
 import { assertLibraryHasRoom } from "../library/libraryLimit";
+import { getPickedTitle } from "../media/fileNames";
 import { withMediaJournal } from "../media/mediaJournal";
 import type { ClipSettings } from "./clipSettings";
 
@@ -48,7 +49,7 @@ function createVideoWallpaper(
     kind: "video",
     origin: "user",
     categoryId,
-    title: video.name.replace(/\.[^.]*$/, "") || strings.video.defaultTitle,
+    title: getPickedTitle(video.name, strings.video.defaultTitle),
     uri: `${media}${id}.mp4`,
     thumbUri: `${media}${id}.jpg`,
     width: video.width,
