@@ -58,7 +58,10 @@ export const engineStateSchema = z.object({
   lastChangeAtMs: timeSchema.nullable().default(null),
   /** The last change or failure; the debounce runs from here. */
   lastAttemptAtMs: timeSchema.nullable().default(null),
+  /** Our WallpaperService was applied, and no later change of ours has displaced it. */
   isOwnServiceExpected: z.boolean().default(false),
+  /** The video that our service plays while it is applied. */
+  ownVideoId: idSchema.nullable().default(null),
 
   lux: z.number().nullable().default(null),
   /** Ascending in time and descending in `g`. */

@@ -1,25 +1,27 @@
-import type { Trigger } from "../domain/theme";
 import { recordAlarmLateness } from "./background/alarmLateness";
+import type { CheckRequest } from "./checkRequest";
 import { awaitService, type EngineContext } from "./context";
-import { addAccelerationPeak, containsShake, getMeanLux, SHAKE_WINDOW_MS } from "./rules/sensors";
+import { addAccelerationPeaks, containsShake, getMeanLux, SHAKE_WINDOW_MS } from "./rules/sensors";
 import type { EngineEvent } from "./types";
 
-/** Stores what the event reports, and returns the rule trigger that it amounts to. */
+/** Stores what the event reports, and returns the trigger that it amounts to. */
 export async function absorbEvent(
   context: EngineContext,
   event: EngineEvent,
-): Promise<Exclude<Trigger, "interval"> | null> {
+): Promise<CheckRequest["trigger"]> {
   const { state, memory, storage, services } = context;
   recordAlarmLateness(state, event.type, services.clock.now());
 
   switch (event.type) {
     case "unlock":
       return "unlock";
+    case "next":
+      return "manual";
     case "light":
       state.lux = getMeanLux(event.samples, event.endAtMs) ?? state.lux;
       return null;
     case "acceleration": {
-      state.accelerationPeaks = addAccelerationPeak(state.accelerationPeaks, event.samples);
+      state.accelerationPeaks = addAccelerationPeaks(state.accelerationPeaks, event.samples);
       // A shake can straddle two batches of samples.
       const batchStartMs = event.samples[0]?.atMs ?? 0;
       const earlierSamples = memory.recentAccelerationSamples.filter(

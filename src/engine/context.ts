@@ -22,6 +22,7 @@ export interface EngineDependencies {
 export interface EngineMemory {
   isChanging: boolean;
   recentAccelerationSamples: AccelerationSample[];
+  cancelCheckTimer?: () => void;
   /** The last values that the system accepted; undefined until the first call. */
   triggerServiceConfigJson?: string;
   isMediaWatchEnabled?: boolean;

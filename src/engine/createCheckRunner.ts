@@ -1,15 +1,16 @@
-import { getEarliestTime, MINUTE_MS } from "../domain/time";
+import { MINUTE_MS } from "../domain/time";
 import { logFailure } from "../services/logger";
 import { absorbEvent } from "./absorbEvent";
-import { planRescan, syncMediaWatch } from "./background/directoryRescans";
-import { type CheckOutcome, getAlarmTimes } from "./background/getAlarmTimes";
+import { planRescan } from "./background/directoryRescans";
+import type { CheckOutcome } from "./background/getAlarmTimes";
 import { prerenderNextWallpapers } from "./background/prerender";
-import { syncTriggerService } from "./background/syncTriggerService";
+import { scheduleNextCheck } from "./background/scheduleNextCheck";
 import { settlePendingChange } from "./changes/pendingChange";
 import { persistState } from "./changes/recordChange";
-import { awaitService, type EngineContext } from "./context";
-import { getRunningTheme } from "./getRunningTheme";
-import { type CheckRequest, type CheckResult, runCheck } from "./runCheck";
+import type { CheckRequest } from "./checkRequest";
+import type { EngineContext } from "./context";
+import type { SelectionInput } from "./rules/selectRule";
+import { type CheckResult, runCheck } from "./runCheck";
 import { createSerialQueue, type SerialQueue } from "./serialQueue";
 import type { EngineEvent } from "./types";
 
@@ -18,10 +19,10 @@ const FAILED_CHECK_DELAY_MS = 5 * MINUTE_MS;
 export interface CheckRunner {
   /** Queues a check for `event`. Its failure is logged. */
   enqueueEvent(event: EngineEvent): void;
-  /** Queues a check that `prepare` precedes, with `trigger` as its cause. */
+  /** Queues `command`, and after it a check with `trigger` as its cause. */
   enqueueCommand<Value>(
     trigger: CheckRequest["trigger"],
-    prepare: () => Promise<Value>,
+    command: () => Promise<Value>,
   ): Promise<CheckResult & { value: Value }>;
   waitUntilIdle(): Promise<void>;
 }
@@ -43,50 +44,29 @@ function createCoalescedTask(queue: SerialQueue, name: string, task: () => Promi
 
 /** Serializes checks. Prerenders and rescans have their own queues, so they delay no change. */
 export function createCheckRunner(context: EngineContext): CheckRunner {
-  const { clock, alarms } = context.services;
+  const { services, storage } = context;
   const checkQueue = createSerialQueue();
   const prerenderQueue = createSerialQueue();
   const scanQueue = createSerialQueue();
-  const requestPrerender = createCoalescedTask(prerenderQueue, "Prerendering", () =>
-    prerenderNextWallpapers(context),
-  );
+  let latestInput: SelectionInput | null = null;
+  let hasUncheckedSetupChange = false;
+
+  const requestPrerender = createCoalescedTask(prerenderQueue, "Prerendering", async () => {
+    if (latestInput) await prerenderNextWallpapers(context, latestInput);
+  });
   const requestRescan = createCoalescedTask(scanQueue, "The directory rescan", () =>
     context.scanDirectories(),
   );
-  const requestSetupCheck = createCoalescedTask(checkQueue, "The setupChanged check", () =>
-    checkEvent({ type: "setupChanged" }),
-  );
-  let cancelTimer: (() => void) | undefined;
-
-  async function scheduleNextCheck(outcome: CheckOutcome): Promise<void> {
-    const theme = getRunningTheme(context.storage);
-    const times = getAlarmTimes(context, theme, outcome);
-    context.state.alarms = times;
-
-    // Alarms are inexact; the timer makes the check punctual while the process lives.
-    cancelTimer?.();
-    const nextCheckAtMs = getEarliestTime([times.wakingAtMs, times.nonWakingAtMs]);
-    if (nextCheckAtMs !== null) {
-      const delayMs = Math.max(0, nextCheckAtMs - clock.now());
-      cancelTimer = clock.setTimeout(() => enqueueEvent({ type: "alarm" }), delayMs);
-    }
-
-    const updates = await Promise.allSettled([
-      awaitService(context, "alarms.schedule", alarms.schedule(times)),
-      syncTriggerService(context, theme),
-      syncMediaWatch(context),
-    ]);
-    for (const update of updates) {
-      if (update.status === "rejected") logFailure("Cannot schedule the next check", update.reason);
-    }
-  }
+  const requestSetupCheck = createCoalescedTask(checkQueue, "The setupChanged check", async () => {
+    if (hasUncheckedSetupChange) await checkEvent({ type: "setupChanged" });
+  });
 
   /** Every check, failed or not, ends with the next one scheduled. */
-  async function runAndSchedule<Result extends CheckOutcome>(
-    eventType: EngineEvent["type"],
+  async function runAndSchedule<Result extends CheckResult>(
+    eventType: EngineEvent["type"] | null,
     check: () => Promise<Result>,
   ): Promise<Result> {
-    const startMs = clock.now();
+    const startMs = services.clock.now();
     let outcome: CheckOutcome = {
       checkedAtMs: startMs,
       recheckAtMs: startMs + FAILED_CHECK_DELAY_MS,
@@ -95,28 +75,30 @@ export function createCheckRunner(context: EngineContext): CheckRunner {
       await settlePendingChange(context, eventType);
       const result = await check();
       outcome = result;
+      latestInput = result.input;
       return result;
     } finally {
       const isRescanDue = planRescan(context, eventType);
-      await scheduleNextCheck(outcome);
+      await scheduleNextCheck(context, outcome, () => enqueueEvent({ type: "alarm" }));
       persistState(context);
+      storage.changes.emit(["engine"]);
       requestPrerender();
       if (isRescanDue) requestRescan();
     }
   }
 
   function checkEvent(event: EngineEvent): Promise<CheckResult> {
+    if (event.type === "setupChanged") hasUncheckedSetupChange = false;
     return runAndSchedule(event.type, async () => {
       const trigger = await absorbEvent(context, event);
-      return runCheck(context, {
-        trigger: event.type === "next" ? "manual" : trigger,
-        isUserWaiting: event.type === "foreground" || event.type === "setupChanged",
-      });
+      const isUserWaiting = event.type === "foreground" || event.type === "setupChanged";
+      return runCheck(context, { trigger, isUserWaiting });
     });
   }
 
   function enqueueEvent(event: EngineEvent): void {
     if (event.type === "setupChanged") {
+      hasUncheckedSetupChange = true;
       requestSetupCheck();
       return;
     }
@@ -127,10 +109,12 @@ export function createCheckRunner(context: EngineContext): CheckRunner {
 
   return {
     enqueueEvent,
-    enqueueCommand: (trigger, prepare) =>
+    enqueueCommand: (trigger, command) =>
       checkQueue.enqueue(() =>
-        runAndSchedule("setupChanged", async () => {
-          const value = await prepare();
+        runAndSchedule(null, async () => {
+          const value = await command();
+          // This check also serves the edits of `command`.
+          hasUncheckedSetupChange = false;
           return { ...(await runCheck(context, { trigger, isUserWaiting: true })), value };
         }),
       ),

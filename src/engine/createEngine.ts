@@ -2,6 +2,7 @@ import { logFailure } from "../services/logger";
 import type { ChangeTopic } from "../storage/changes";
 import { loadEngineState } from "../storage/engineState";
 import { getTheme, setActiveTheme } from "../storage/themes";
+import { isRescanPlanOutdated } from "./background/directoryRescans";
 import { refreshWeatherIfDue } from "./background/refreshWeather";
 import type { EngineContext, EngineDependencies } from "./context";
 import { createCheckRunner } from "./createCheckRunner";
@@ -20,7 +21,6 @@ const SETUP_TOPICS: readonly ChangeTopic[] = [
   "settings",
   "lists",
   "wallpapers",
-  "directories",
   "location",
   "permissions",
 ];
@@ -53,9 +53,11 @@ export function createEngine(dependencies: EngineDependencies): Engine {
   }
 
   context.storage.changes.subscribe((topics) => {
-    if (topics.some((topic) => SETUP_TOPICS.includes(topic))) {
-      runner.enqueueEvent({ type: "setupChanged" });
-    }
+    // Every rescan emits "directories" for its scan time, which calls for no check.
+    const isSetupChanged =
+      topics.some((topic) => SETUP_TOPICS.includes(topic)) ||
+      (topics.includes("directories") && isRescanPlanOutdated(context));
+    if (isSetupChanged) runner.enqueueEvent({ type: "setupChanged" });
   });
 
   return {

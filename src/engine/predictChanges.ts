@@ -10,19 +10,19 @@ import { advanceRule } from "./rules/advanceRule";
 import { getNextBoundary } from "./rules/boundaries";
 import { getLocalSnapshot } from "./rules/readConditions";
 import { readSelectionInput } from "./rules/readSelectionInput";
-import { selectRule, type SelectionInput } from "./rules/selectRule";
+import { createPickQuery, selectRule, type SelectionInput } from "./rules/selectRule";
 import type { Readings, UpcomingChange } from "./types";
 
 /** Bounds the search in a theme whose boundaries rarely change the picture. */
 const MAX_STEP_COUNT = 200;
 
 /** Hands out each source's coming items in turn, without advancing the stored state. */
-function createPickSimulator({ database, hasAccessibility }: SelectionInput, maxCount: number) {
+function createPickSimulator(input: SelectionInput, maxCount: number) {
   const queues = new Map<string, Wallpaper[]>();
   function getQueue(rule: Rule): Wallpaper[] {
     const key = `${rule.sourceType}:${rule.sourceId}:${rule.order}`;
-    const query = { ...rule, includesLive: hasAccessibility };
-    const queue = queues.get(key) ?? listNextWallpapers(database, query, maxCount + 1);
+    const query = createPickQuery(rule, input);
+    const queue = queues.get(key) ?? listNextWallpapers(input.database, query, maxCount + 1);
     queues.set(key, queue);
     return queue;
   }

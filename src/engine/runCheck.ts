@@ -1,30 +1,26 @@
 import type { ChangeCause } from "../domain/changeLog";
 import { isUnconditional, type Rule, type Theme } from "../domain/theme";
-import { getThemeNeeds } from "../domain/themeNeeds";
-import type { PickQuery } from "../storage/picks";
 import { getActiveTheme } from "../storage/themes";
 import { getDebounceEndTime } from "./background/debounce";
 import type { CheckOutcome } from "./background/getAlarmTimes";
-import { refreshWeatherIfDue } from "./background/refreshWeather";
+import { refreshReadings } from "./background/refreshReadings";
 import { changeFromSource } from "./changes/changeWallpaper";
 import { cancelPendingChange, startAutomaticPickerChange } from "./changes/pendingChange";
 import { pickWallpaper } from "./changes/pickWallpaper";
+import { replaceDeletedVideo } from "./changes/replaceDeletedVideo";
+import { type CheckRequest, isTap } from "./checkRequest";
 import type { EngineContext } from "./context";
 import { advanceRule } from "./rules/advanceRule";
-import { getPhoneState } from "./rules/readConditions";
 import { readSelectionInput } from "./rules/readSelectionInput";
-import { selectRule } from "./rules/selectRule";
+import { createPickQuery, type SelectionInput, selectRule } from "./rules/selectRule";
 import type { ActivationResult } from "./types";
 
-export interface CheckRequest {
-  /** "activation" and "manual" are taps: they always change, and are not debounced. */
-  trigger: "activation" | "manual" | "unlock" | "shake" | null;
-  /** The app is open, so a failed weather request may be repeated sooner. */
-  isUserWaiting: boolean;
-}
+const NO_CHANGE = { result: { status: "nothingToShow" }, recheckAtMs: null } as const;
 
 export interface CheckResult extends CheckOutcome {
   result: ActivationResult;
+  /** What the rules were evaluated against; null if they were not. */
+  input: SelectionInput | null;
 }
 
 /** Drops the retry and the pending change of a rule that no longer applies. */
@@ -55,69 +51,82 @@ function isTriggerOnlyTheme({ rules }: Theme): boolean {
 async function isRetryDue(
   context: EngineContext,
   rule: Rule,
-  query: PickQuery,
-  nowMs: number,
+  input: SelectionInput,
 ): Promise<boolean> {
   const { retry, failure } = context.state;
-  if (retry) return retry.atMs <= nowMs;
+  if (retry) return retry.atMs <= input.readings.nowMs;
   if (failure?.failureCode !== "sourceEmpty" || failure.ruleId !== rule.id) return false;
-  return (await pickWallpaper(context, query)).prepared !== null;
+  return (await pickWallpaper(context, createPickQuery(rule, input))).prepared !== null;
 }
 
-/** Selects the matching rule of the active theme, and changes the wallpaper if that is due. */
-export async function runCheck(
+/** Makes the matching rule current, and shows its next item if a change is due. */
+async function applyRules(
   context: EngineContext,
-  { trigger, isUserWaiting }: CheckRequest,
-): Promise<CheckResult> {
-  const { state, storage, services } = context;
-  const isTap = trigger === "activation" || trigger === "manual";
-  const theme = getActiveTheme(storage.database);
-  const themeId = theme?.id ?? null;
-  if (themeId !== state.themeId) await resetThemeState(context, themeId);
-  const idleResult = { result: { status: "nothingToShow" }, recheckAtMs: null } as const;
-  if (!theme || !(isTap || storage.settings.get().masterOn)) {
-    if (!theme || state.pendingChange?.request.cause !== "manual") await cancelRuleChange(context);
-    return { ...idleResult, checkedAtMs: services.clock.now() };
-  }
-
-  const phoneState = await getPhoneState(context);
-  if (phoneState.isScreenOn && getThemeNeeds(theme.rules).weather) {
-    await refreshWeatherIfDue(context, isUserWaiting);
-  }
-  const input = await readSelectionInput(context, phoneState);
-  const checkedAtMs = input.readings.nowMs;
-  const noChange = { ...idleResult, checkedAtMs };
+  theme: Theme,
+  input: SelectionInput,
+  { trigger }: CheckRequest,
+): Promise<Pick<CheckResult, "result" | "recheckAtMs">> {
+  const { state } = context;
+  const { nowMs } = input.readings;
   const rule = selectRule(theme.rules, input);
   if (!rule) {
     state.currentRule = null;
     await cancelRuleChange(context);
-    return noChange;
+    return NO_CHANGE;
   }
 
-  const advance = advanceRule(state.currentRule, rule, theme.target, checkedAtMs);
+  const advance = advanceRule(state.currentRule, rule, theme.target, nowMs);
   if (trigger === "activation" && isTriggerOnlyTheme(theme)) {
     state.currentRule = advance.currentRule;
     const firstChangeAtMs = advance.currentRule.interval?.dueAtMs ?? null;
-    return { ...noChange, result: { status: "deferred", firstChangeAtMs } };
+    return { ...NO_CHANGE, result: { status: "deferred", firstChangeAtMs } };
   }
 
-  const query = { ...rule, includesLive: input.hasAccessibility };
-  let cause: ChangeCause | null = isTap ? trigger : advance.cause;
-  if (!cause && (await isRetryDue(context, rule, query, checkedAtMs))) cause = "retry";
-  const debounceEndMs = isTap ? null : getDebounceEndTime(state, checkedAtMs);
-  if (cause && debounceEndMs !== null) return { ...noChange, recheckAtMs: debounceEndMs };
-  if (!cause && !isTap && trigger && rule.triggers.includes(trigger) && debounceEndMs === null) {
+  let cause: ChangeCause | null;
+  if (isTap(trigger)) {
     cause = trigger;
+  } else {
+    const dueCause = advance.cause ?? ((await isRetryDue(context, rule, input)) ? "retry" : null);
+    const triggerCause = trigger && rule.triggers.includes(trigger) ? trigger : null;
+    const debounceEndMs = getDebounceEndTime(state, nowMs);
+    // The debounce postpones a due change, and drops an unlock or a shake.
+    if (dueCause && debounceEndMs !== null) return { ...NO_CHANGE, recheckAtMs: debounceEndMs };
+    cause = debounceEndMs === null ? (dueCause ?? triggerCause) : null;
   }
 
   state.currentRule = advance.currentRule;
   if (cause) {
     if (cause !== "retry") await cancelRuleChange(context);
     const request = { target: theme.target, ruleId: rule.id, cause };
-    return { ...noChange, result: await changeFromSource(context, query, request) };
+    const result = await changeFromSource(context, createPickQuery(rule, input), request);
+    return { result, recheckAtMs: null };
   }
   if (state.pendingChange?.waitingFor === "unlock") {
     await startAutomaticPickerChange(context, state.pendingChange);
   }
-  return noChange;
+  return NO_CHANGE;
+}
+
+/** Brings the readings up to date, and applies the rules of the active theme. */
+export async function runCheck(
+  context: EngineContext,
+  request: CheckRequest,
+): Promise<CheckResult> {
+  const { state, storage, services } = context;
+  await replaceDeletedVideo(context);
+  // This can take seconds, so the theme and the master switch are read after it.
+  await refreshReadings(context, request);
+
+  const theme = getActiveTheme(storage.database);
+  const themeId = theme?.id ?? null;
+  if (themeId !== state.themeId) await resetThemeState(context, themeId);
+  if (!theme || !(storage.settings.get().masterOn || isTap(request.trigger))) {
+    // "Change now" works with the master switch off, so its pending change stays.
+    if (state.pendingChange?.request.cause !== "manual") await cancelRuleChange(context);
+    return { ...NO_CHANGE, checkedAtMs: services.clock.now(), input: null };
+  }
+
+  const input = await readSelectionInput(context);
+  const outcome = await applyRules(context, theme, input, request);
+  return { ...outcome, checkedAtMs: input.readings.nowMs, input };
 }

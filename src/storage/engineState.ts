@@ -13,10 +13,11 @@ export function loadEngineState(database: Database): EngineState {
   }
 }
 
+/** Writes nothing if the state is unchanged. The engine emits its topic when the check ends. */
 export function saveEngineState(database: Database, state: EngineState): void {
-  database.transact(["engine"], () =>
-    database.run("INSERT OR REPLACE INTO engine_state (id, state) VALUES (1, ?)", [
-      JSON.stringify(state),
-    ]),
+  database.run(
+    `INSERT INTO engine_state (id, state) VALUES (1, ?1)
+     ON CONFLICT (id) DO UPDATE SET state = ?1 WHERE state <> ?1`,
+    [JSON.stringify(state)],
   );
 }

@@ -118,7 +118,7 @@ export function advancePicks(
       lastId,
     ]);
 
-  database.transact(["engine"], () => {
+  database.transact([], () => {
     if (order === "ordered") {
       updateSource(
         `cursor_wallpaper_id = ?2, cursor = coalesce((SELECT position ${fromLastItem}), cursor)`,

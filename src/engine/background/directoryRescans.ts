@@ -6,7 +6,7 @@ import type { EngineEvent } from "../types";
 const RESCAN_INTERVAL_MS = 30 * MINUTE_MS;
 
 /** Updates the time of the next rescan, and returns whether one should run now. */
-export function planRescan(context: EngineContext, eventType: EngineEvent["type"]): boolean {
+export function planRescan(context: EngineContext, eventType: EngineEvent["type"] | null): boolean {
   const { state, storage, services } = context;
   if (!hasMonitoredDirectories(storage.database)) {
     state.rescanDueAtMs = null;
@@ -18,6 +18,11 @@ export function planRescan(context: EngineContext, eventType: EngineEvent["type"
   const isDue = dueAtMs <= nowMs || eventType === "mediaChanged" || eventType === "foreground";
   state.rescanDueAtMs = isDue ? nextDueAtMs : dueAtMs;
   return isDue;
+}
+
+/** True if monitoring has started or ended since the last `planRescan`. */
+export function isRescanPlanOutdated({ state, storage }: EngineContext): boolean {
+  return hasMonitoredDirectories(storage.database) !== (state.rescanDueAtMs !== null);
 }
 
 export async function syncMediaWatch(context: EngineContext): Promise<void> {

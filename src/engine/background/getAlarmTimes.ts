@@ -7,12 +7,12 @@ import { getLocation } from "../../storage/storedValues";
 import type { EngineContext } from "../context";
 import { getNextBoundary } from "../rules/boundaries";
 import { getLocalSnapshot } from "../rules/readConditions";
-import { getRecentPeaks, MOTION_WINDOW_MS } from "../rules/sensors";
+import { getMotionEndTime } from "../rules/sensors";
 import { getWeatherDueTime } from "./refreshWeather";
 
 /** An overdue alarm would fire at once and loop, so work that a check left undone waits. */
 const OVERDUE_DELAY_MS = MINUTE_MS;
-/** A refresh stays overdue while the screen is off. */
+/** A refresh stays overdue while the screen is off, also on a phone that does not sleep. */
 const OVERDUE_WEATHER_DELAY_MS = 10 * MINUTE_MS;
 
 export interface CheckOutcome {
@@ -26,8 +26,11 @@ function listWeatherTimes(context: EngineContext, checkedAtMs: number): (number 
   const dueAtMs = getWeatherDueTime(context, false);
   const snapshot = getLocalSnapshot(context.storage);
   const expiryMs = snapshot ? Date.parse(snapshot.fetchedAt) + SNAPSHOT_MAX_AGE_MS : 0;
+  // After a waking alarm the phone sleeps again, so the shorter delay causes no further check.
+  const isWakeup = (context.state.alarms.wakingAtMs ?? Infinity) <= checkedAtMs;
+  const overdueDelayMs = isWakeup ? OVERDUE_DELAY_MS : OVERDUE_WEATHER_DELAY_MS;
   return [
-    dueAtMs !== null && dueAtMs <= checkedAtMs ? checkedAtMs + OVERDUE_WEATHER_DELAY_MS : dueAtMs,
+    dueAtMs !== null && dueAtMs <= checkedAtMs ? checkedAtMs + overdueDelayMs : dueAtMs,
     expiryMs > checkedAtMs ? expiryMs : null,
   ];
 }
@@ -38,12 +41,14 @@ function listThemeTimes(
   checkedAtMs: number,
 ): (number | null | undefined)[] {
   const { currentRule, retry, accelerationPeaks } = context.state;
-  const usesMotion = rules.flatMap(getRuleConditions).some(({ type }) => type === "motion");
-  const [highestPeak] = getRecentPeaks(accelerationPeaks, checkedAtMs);
+  const motionEndTimesMs = rules
+    .flatMap(getRuleConditions)
+    .filter((condition) => condition.type === "motion")
+    .map(({ params }) => getMotionEndTime(accelerationPeaks, params.g, checkedAtMs));
   return [
     currentRule?.interval?.dueAtMs,
     retry?.atMs,
-    usesMotion && highestPeak ? highestPeak.atMs + MOTION_WINDOW_MS : null,
+    ...motionEndTimesMs,
     ...(getThemeNeeds(rules).weather ? listWeatherTimes(context, checkedAtMs) : []),
     checkedAtMs + DAY_MS,
   ];

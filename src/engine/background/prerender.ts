@@ -4,8 +4,7 @@ import { pickWallpaper } from "../changes/pickWallpaper";
 import type { EngineContext } from "../context";
 import { getRunningTheme } from "../getRunningTheme";
 import { getNextBoundary } from "../rules/boundaries";
-import { readSelectionInput } from "../rules/readSelectionInput";
-import { selectRule, type SelectionInput } from "../rules/selectRule";
+import { createPickQuery, selectRule, type SelectionInput } from "../rules/selectRule";
 
 /** Keeps the prerendered files well inside the render cache. */
 const MAX_PRERENDERED_RULE_COUNT = 10;
@@ -30,11 +29,13 @@ function listLikelyRules({ rules }: Theme, input: SelectionInput): Rule[] {
 }
 
 /** Renders the coming wallpapers into the cache, so that their changes wait for no decode. */
-export async function prerenderNextWallpapers(context: EngineContext): Promise<void> {
+export async function prerenderNextWallpapers(
+  context: EngineContext,
+  input: SelectionInput,
+): Promise<void> {
   const theme = getRunningTheme(context.storage);
   if (!theme) return;
-  const input = await readSelectionInput(context);
   for (const rule of listLikelyRules(theme, input)) {
-    await pickWallpaper(context, { ...rule, includesLive: input.hasAccessibility });
+    await pickWallpaper(context, createPickQuery(rule, input));
   }
 }

@@ -50,6 +50,11 @@ export function getWeatherDueTime(context: EngineContext, isUserWaiting: boolean
   return Math.max(...lowerBoundsMs);
 }
 
+export function isWeatherDue(context: EngineContext, isUserWaiting: boolean): boolean {
+  const dueAtMs = getWeatherDueTime(context, isUserWaiting);
+  return dueAtMs !== null && dueAtMs <= context.services.clock.now();
+}
+
 /** The delay doubles with each consecutive failure. */
 function createBackoff(context: EngineContext, cause: unknown): EngineState["weatherFailure"] {
   const previousCount = context.state.weatherFailure?.count ?? 0;
@@ -70,8 +75,7 @@ export async function refreshWeatherIfDue(
 ): Promise<void> {
   const { storage, state, services } = context;
   const location = getLocation(storage);
-  const dueAtMs = getWeatherDueTime(context, isUserWaiting);
-  if (!location || dueAtMs === null || services.clock.now() < dueAtMs) return;
+  if (!location || !isWeatherDue(context, isUserWaiting)) return;
   try {
     const previous = getSameLocationSnapshot(storage);
     const request = services.conditionSource.getSnapshot(location.lat, location.lon, previous);

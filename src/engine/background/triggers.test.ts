@@ -6,6 +6,8 @@ import {
 import type { Condition } from "../../domain/condition";
 import { MINUTE_MS } from "../../domain/time";
 
+const DARK: Condition = { type: "light", params: { below: true, lux: 50 } };
+
 /** List "on" while `condition` holds, else list "off". */
 async function activateSwitchTheme(condition: Condition): Promise<EngineTest> {
   const test = await createEngineTest({ on: 1, off: 1 });
@@ -47,7 +49,7 @@ it("has no sensor listener while the screen is off", async () => {
 });
 
 it("holds a light rule until the mean is 20% past its threshold", async () => {
-  const test = await activateSwitchTheme({ type: "light", params: { below: true, lux: 50 } });
+  const test = await activateSwitchTheme(DARK);
   for (const lux of [40, 59, 61]) {
     await test.phone.setLight(lux);
     await test.phone.advanceBy(MINUTE_MS);
@@ -90,4 +92,26 @@ it("requires every condition of a rule", async () => {
   await test.phone.advanceBy(MINUTE_MS);
   await test.phone.setCharging(true);
   expect(await test.getShownIds()).toEqual(["off-0", "on-0"]);
+});
+
+it("activates a light theme with the present reading, in one write", async () => {
+  const test = await createEngineTest({ dark: 1, bright: 1 });
+  await test.phone.setLight(5);
+  await test.activate([{ sourceId: "dark", condition: DARK }, { sourceId: "bright" }]);
+  await test.phone.advanceBy(MINUTE_MS);
+  expect(await test.getShownIds()).toEqual(["dark-0"]);
+});
+
+it("activates a light theme on a phone without a light sensor", async () => {
+  const test = await createEngineTest({ dark: 1, bright: 1 });
+  test.phone.device.hasLightSensor = false;
+  await test.activate([{ sourceId: "dark", condition: DARK }, { sourceId: "bright" }]);
+  expect(await test.getShownIds()).toEqual(["bright-0"]);
+});
+
+it("counts the 60 s of a motion rule from the last sample above its threshold", async () => {
+  const test = await activateSwitchTheme({ type: "motion", params: { g: 1.5 } });
+  await test.phone.shake();
+  await test.phone.advanceBy(5 * MINUTE_MS);
+  expect(await test.getLogTimes()).toEqual(["08:00:00", "08:01:00", "08:02:00"]);
 });

@@ -1,15 +1,22 @@
-import { createEngineTest, type EngineTest } from "../../../test/support/engineTest";
+import type { RuleFields } from "../../../dev/sampleData";
+import {
+  createEngineTest,
+  createTimeWindow,
+  type EngineTest,
+} from "../../../test/support/engineTest";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../../domain/time";
 import { WeatherRefusedError } from "../../services/conditionSource";
+
+const RAIN_RULE: RuleFields = {
+  sourceId: "rain",
+  condition: { type: "weather", params: { states: ["rain"] } },
+};
 
 async function activateRainTheme(): Promise<EngineTest> {
   const test = await createEngineTest({ rain: 1, other: 1 });
   await test.runtime.storage.settings.update({ manualLat: 48.86, manualLon: 2.35 });
   test.phone.conditions.state.weatherState = "rain";
-  await test.activate([
-    { sourceId: "rain", condition: { type: "weather", params: { states: ["rain"] } } },
-    { sourceId: "other" },
-  ]);
+  await test.activate([RAIN_RULE, { sourceId: "other" }]);
   return test;
 }
 
@@ -65,4 +72,25 @@ it("fetches at once for a new location", async () => {
   await test.runtime.storage.settings.update({ manualLat: 35.68, manualLon: 139.69 });
   await test.phone.settle();
   expect(test.runtime.storage.snapshot.get()).toMatchObject({ lat: 35.68, lon: 139.69 });
+});
+
+it("refreshes at once when the screen turns on soon after a waking alarm", async () => {
+  const test = await activateRainTheme();
+  test.saveRules([RAIN_RULE, { sourceId: "other", condition: createTimeWindow("10:00", "11:00") }]);
+  await test.phone.turnScreenOff();
+  await test.phone.advanceBy(2 * HOUR_MS + 5 * MINUTE_MS);
+  await test.phone.turnScreenOn();
+  expect(test.phone.conditions.state.requestCount).toBe(2);
+});
+
+it("changes nothing if the master switch goes off during a request", async () => {
+  const test = await activateRainTheme();
+  const { phone, runtime } = test;
+  await phone.turnScreenOff();
+  await phone.advanceBy(7 * HOUR_MS);
+  phone.conditions.state.outcome = "timeout";
+  await phone.turnScreenOn();
+  await runtime.storage.settings.update({ masterOn: false });
+  await phone.advanceBy(MINUTE_MS);
+  expect(await test.getShownIds()).toEqual(["rain-0"]);
 });

@@ -46,9 +46,14 @@ async function writeSystemStill(
   }
 }
 
-function writeOwnContent(context: EngineContext, content: OwnWallpaperContent): Promise<void> {
+async function writeOwnContent(
+  context: EngineContext,
+  wallpaperId: string,
+  content: OwnWallpaperContent,
+): Promise<void> {
   const write = context.services.liveWallpapers.setOwnContent(content);
-  return awaitService(context, "setOwnContent", write, WRITE_TIMEOUT_MS);
+  await awaitService(context, "setOwnContent", write, WRITE_TIMEOUT_MS);
+  context.state.ownVideoId = content.kind === "video" ? wallpaperId : null;
 }
 
 /** Leaves a pending change. The user confirms "Set now" and the first use of our service. */
@@ -57,7 +62,7 @@ export async function applyThroughPicker(
   { wallpaper, content, contentKey }: PreparedWallpaper,
   request: ChangeRequest,
 ): Promise<void> {
-  if (content.kind !== "live") await writeOwnContent(context, content);
+  if (content.kind !== "live") await writeOwnContent(context, wallpaper.id, content);
   const component =
     content.kind === "live" ? content.component : context.services.liveWallpapers.ownComponent;
   const change = { wallpaperId: wallpaper.id, contentKey, component, request };
@@ -104,7 +109,7 @@ export async function applyWallpaper(
     await applyThroughPicker(context, prepared, request);
     return { status: "pending", wallpaper };
   } else if (route === "ownService") {
-    await writeOwnContent(context, content);
+    await writeOwnContent(context, wallpaper.id, content);
     state.isOwnServiceExpected = true;
   } else {
     await writeSystemStill(context, content.uri, target);

@@ -4,6 +4,7 @@ import { addList } from "../../../dev/sampleData";
 import { createEngineTest, type EngineTest } from "../../../test/support/engineTest";
 import { MINUTE_MS, SECOND_MS } from "../../domain/time";
 import { insertVideoClip } from "../../storage/videoClips";
+import { deleteWallpaperRows } from "../../storage/wallpapers";
 
 const { component } = SAMPLE_LIVE_WALLPAPERS[0];
 const CHARGING = { type: "charging", params: { charging: true } } as const;
@@ -139,5 +140,44 @@ describe("our wallpaper service", () => {
     await test.runtime.engine.confirmPendingChange();
     await test.phone.live.closePicker(true);
     expect((await test.getStatus()).isOwnServiceReplaced).toBe(false);
+  });
+});
+
+describe("the deletion of a video", () => {
+  async function playVideo(test: EngineTest): Promise<void> {
+    await test.runtime.engine.setWallpaper("video-0", "both");
+    await test.phone.live.closePicker(true);
+    await test.runtime.engine.handleEvent({ type: "foreground" });
+  }
+
+  async function deleteVideo({ runtime, phone }: EngineTest): Promise<void> {
+    deleteWallpaperRows(runtime.storage.database, ["video-0"]);
+    await phone.settle();
+  }
+
+  it("returns to the previous wallpaper while our service plays it", async () => {
+    const test = await createLiveTest(false);
+    await test.runtime.engine.setWallpaper("still-0", "both");
+    await playVideo(test);
+    await deleteVideo(test);
+    expect((await test.getStatus()).shownWallpaperIds).toEqual({
+      home: "still-0",
+      lock: "still-0",
+    });
+  });
+
+  it("shows a bundled wallpaper if there is no previous one", async () => {
+    const test = await createLiveTest(false);
+    await playVideo(test);
+    await deleteVideo(test);
+    expect((await test.getStatus()).currentWallpaper?.origin).toBe("bundled");
+  });
+
+  it("leaves a wallpaper that another app has set since", async () => {
+    const test = await createLiveTest(false);
+    await playVideo(test);
+    test.phone.wallpaper.show({ kind: "factory" }, "both");
+    await deleteVideo(test);
+    expect(test.phone.wallpaper.state.home.kind).toBe("factory");
   });
 });

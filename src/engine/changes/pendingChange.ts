@@ -66,7 +66,7 @@ export async function startAutomaticPickerChange(
 /** Reads the outcome of the pending change back from the system. */
 export async function settlePendingChange(
   context: EngineContext,
-  eventType: EngineEvent["type"],
+  eventType: EngineEvent["type"] | null,
 ): Promise<void> {
   const { state, services, storage } = context;
   const change = state.pendingChange;

@@ -50,7 +50,6 @@ export function persistState({ storage, state }: EngineContext, write?: () => vo
     });
   } catch (cause) {
     logFailure("Cannot save the engine state", cause);
-    storage.changes.emit(["engine"]);
   }
 }
 

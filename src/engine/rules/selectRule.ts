@@ -1,6 +1,6 @@
 import { getRuleConditions, type Rule } from "../../domain/theme";
 import type { Database } from "../../storage/database";
-import { hasWallpaperKind, listNextWallpapers } from "../../storage/picks";
+import { hasWallpaperKind, listNextWallpapers, type PickQuery } from "../../storage/picks";
 import { awaitService, type EngineContext } from "../context";
 import type { Readings, RuleExplanation } from "../types";
 import { evaluateCondition } from "./evaluateCondition";
@@ -19,6 +19,14 @@ export async function hasAccessibilityAccess(context: EngineContext): Promise<bo
   return (await awaitService(context, "permissions.getStatus", status)) === "granted";
 }
 
+/** Without accessibility access, a pick skips the source's live wallpapers. */
+export function createPickQuery(
+  { sourceType, sourceId, order }: Rule,
+  { hasAccessibility }: SelectionInput,
+): PickQuery {
+  return { sourceType, sourceId, order, includesLive: hasAccessibility };
+}
+
 function getEffectiveReadings(rules: readonly Rule[], input: SelectionInput): Readings {
   const { readings, currentRuleId } = input;
   const currentRule = rules.find((rule) => rule.id === currentRuleId);
@@ -26,11 +34,11 @@ function getEffectiveReadings(rules: readonly Rule[], input: SelectionInput): Re
   return { ...readings, lux: applyLightHysteresis(readings.lux, currentRule) };
 }
 
-function needsAccessibility(rule: Rule, { database, hasAccessibility }: SelectionInput): boolean {
+function needsAccessibility(rule: Rule, input: SelectionInput): boolean {
   return (
-    !hasAccessibility &&
-    hasWallpaperKind(database, rule, "live") &&
-    listNextWallpapers(database, { ...rule, includesLive: false }, 1).length === 0
+    !input.hasAccessibility &&
+    hasWallpaperKind(input.database, rule, "live") &&
+    listNextWallpapers(input.database, createPickQuery(rule, input), 1).length === 0
   );
 }
 

@@ -12,7 +12,7 @@ const SHAKE_DURATION_MS = 200;
 /** A longer gap lies between two batches of samples, and does not count as shaking. */
 const MAX_SAMPLE_DURATION_MS = 200;
 
-export const MOTION_WINDOW_MS = 60 * SECOND_MS;
+const MOTION_WINDOW_MS = 60 * SECOND_MS;
 
 /** The time-weighted mean of the last 3 s; null if the sensor was covered or gave no sample. */
 export function getMeanLux(samples: readonly LightSample[], endAtMs: number): number | null {
@@ -62,12 +62,28 @@ export function getRecentPeaks(peaks: AccelerationPeaks, nowMs: number): Acceler
   return peaks.filter(({ atMs }) => Math.abs(nowMs - atMs) < MOTION_WINDOW_MS);
 }
 
-/** Adds the highest sample and drops the peaks that it outlasts, so the first is the maximum. */
-export function addAccelerationPeak(
+/** Each sample drops the earlier peaks that are no higher, so the first peak is the maximum. */
+export function addAccelerationPeaks(
   peaks: AccelerationPeaks,
   samples: readonly AccelerationSample[],
 ): AccelerationPeaks {
-  const [peak] = [...samples].sort((a, b) => b.g - a.g);
-  if (!peak) return peaks;
-  return [...getRecentPeaks(peaks, peak.atMs).filter(({ g }) => g > peak.g), peak];
+  return samples.reduce<AccelerationPeaks>(
+    (earlierPeaks, sample) => [
+      ...getRecentPeaks(earlierPeaks, sample.atMs).filter(({ g }) => g > sample.g),
+      sample,
+    ],
+    peaks,
+  );
+}
+
+/** The time at which a motion condition with `thresholdG` stops holding; null if it does not hold. */
+export function getMotionEndTime(
+  peaks: AccelerationPeaks,
+  thresholdG: number,
+  nowMs: number,
+): number | null {
+  const lastPeak = getRecentPeaks(peaks, nowMs)
+    .filter(({ g }) => g > thresholdG)
+    .pop();
+  return lastPeak ? lastPeak.atMs + MOTION_WINDOW_MS : null;
 }
