@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { type ReactNode, useSyncExternalStore } from "react";
 import { createRoot } from "react-dom/client";
+import { emulateFontScale } from "./fontScale";
 
 import { PANEL_ELEMENT_ID } from "./frameHost";
 import { addLiveThumbnails } from "./liveThumbnails";
@@ -40,6 +41,8 @@ function renderInto(parent: Element, content: ReactNode): void {
 }
 
 export async function startPreview(): Promise<void> {
+  const fontScale = window.scriptedOptions?.fontScale;
+  if (fontScale) emulateFontScale(fontScale);
   const session = await createSession();
   await addLiveThumbnails(session.phone);
   session.state.foregroundApp = session.phone.getApp();

@@ -6,6 +6,8 @@ import type { Samples } from "./samples";
 export interface ScriptedOptions {
   startAtMs: number;
   packUrl: string;
+  /** Android's font size setting; 2 is the largest. */
+  fontScale?: number;
 }
 
 /** What a flow or a screenshot scene can reach inside the page. */

@@ -8,7 +8,7 @@ import { Surface, useSystemPalette } from "./palette";
 import { Snackbar } from "./Snackbar";
 import { useSnackbarAnchor } from "./snackbarContext";
 import { Text } from "./Text";
-import { radius, spacing } from "./tokens";
+import { radius, sizes, spacing } from "./tokens";
 import { Touchable } from "./Touchable";
 import { useConfirmDiscard } from "./useConfirmDiscard";
 import { useKeyboardHeight } from "./useKeyboardHeight";
@@ -99,7 +99,7 @@ function OpenSheet({
         >
           <Touchable
             aria-label={common.closeSheet}
-            hitSlop={spacing.md}
+
             onPress={handleDismiss}
             style={styles.handleTarget}
           >
@@ -143,7 +143,13 @@ const SHEET_SHAPE = {
 
 const styles = StyleSheet.create({
   content: { maxWidth: MAX_WIDTH },
-  handleTarget: { alignSelf: "center", padding: spacing.lg },
+  // The margin lets the target overlap the space above the title.
+  handleTarget: {
+    alignSelf: "center",
+    height: sizes.touchTarget,
+    marginBottom: -spacing.md,
+    padding: spacing.lg,
+  },
   handle: { width: 32, height: 4, borderRadius: radius.full },
   scrollingHeading: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   fixedHeading: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },

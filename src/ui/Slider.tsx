@@ -29,6 +29,8 @@ export interface SliderProps {
 export function Slider({
   label,
   value,
+  minimumValue,
+  maximumValue,
   onValueChange,
   onSlidingComplete,
   formatValue = String,
@@ -47,23 +49,28 @@ export function Slider({
   }
   const valueText = formatValue(shownValue);
 
+  // The library treats a value of 0 as absent and shows the minimum, so 0 must not lie above it.
+  const offset = Math.max(0, -minimumValue);
   const track = (
     <NativeSlider
       aria-label={label}
       accessibilityLabel={label}
       aria-valuetext={valueText}
-      value={value}
+      value={value + offset}
+      minimumValue={minimumValue + offset}
+      maximumValue={maximumValue + offset}
       disabled={isDisabled}
       minimumTrackTintColor={palette.accent}
       maximumTrackTintColor={`${palette.secondary}66`}
       thumbSize={20}
       thumbTintColor={palette.accent}
-      onValueChange={(nextValue) => {
+      onValueChange={(position) => {
+        const nextValue = position - offset;
         playHaptic("tick");
         setShownValue(nextValue);
         onValueChange?.(nextValue);
       }}
-      onSlidingComplete={onSlidingComplete}
+      onSlidingComplete={(position) => onSlidingComplete?.(position - offset)}
       style={styles.track}
       {...sliderProps}
     />

@@ -17,6 +17,7 @@ const ACTION_TIMEOUT_MS = 20_000;
 
 export interface PageOptions extends BrowserContextOptions {
   hasPanel?: boolean;
+  fontScale?: number;
 }
 
 export interface Harness {
@@ -27,7 +28,7 @@ export interface Harness {
 async function withPage(
   browser: Browser,
   scriptedOptions: ScriptedOptions,
-  { hasPanel = false, ...contextOptions }: PageOptions,
+  { hasPanel = false, fontScale, ...contextOptions }: PageOptions,
   runSteps: (driver: Driver) => Promise<void>,
 ): Promise<void> {
   const context = await browser.newContext({
@@ -42,7 +43,8 @@ async function withPage(
     // tsx wraps named functions in this helper, also in those that are sent to the page.
     await context.addInitScript("globalThis.__name = (target) => target;");
     if (!hasPanel) {
-      await context.addInitScript(`window.scriptedOptions = ${JSON.stringify(scriptedOptions)};`);
+      const optionsJson = JSON.stringify({ ...scriptedOptions, fontScale });
+      await context.addInitScript(`window.scriptedOptions = ${optionsJson};`);
     }
     const page = await context.newPage();
     page.on("console", (message) => {

@@ -1,4 +1,4 @@
-// `npm run screenshots [-- filter...] [--small]`
+// `npm run screenshots [-- filter...] [--small] [--large-text]`
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
@@ -9,22 +9,27 @@ import { type Harness, PHONE_VIEWPORT, runWithHarness } from "../driver/harness"
 import type { Scene } from "../driver/types";
 import { runMain } from "../runMain";
 import { MAX_SCREENSHOTS_PER_SHEET, type Screenshot, writeContactSheet } from "./contactSheet";
+import { findControlProblems } from "./controlProblems";
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_FONT_SCALE = 2;
 
 const { values, positionals: filters } = parseArgs({
-  options: { small: { type: "boolean" } },
+  options: { small: { type: "boolean" }, "large-text": { type: "boolean" } },
   allowPositionals: true,
 });
 const viewport = values.small ? SMALL_VIEWPORT : PHONE_VIEWPORT;
-const outputDirectory = path.resolve(__dirname, "../../screenshots", values.small ? "small" : "");
+const fontScale = values["large-text"] ? LARGE_FONT_SCALE : undefined;
+/** "small", "large-text", both, or empty. A variant tests the layout, so it has no dark picture. */
+const variantName = Object.keys(values).sort().reverse().join("-");
+const outputDirectory = path.resolve(__dirname, "../../screenshots", variantName);
 const sheetDirectory = path.join(outputDirectory, "sheets");
 
 /** A scene that fails is reported, and captured as it stands with the suffix "failed". */
 async function captureScene(harness: Harness, scene: Scene): Promise<Screenshot[]> {
   const screenshots: Screenshot[] = [];
   try {
-    await harness.withPage({ viewport, colorScheme: "light" }, async (driver) => {
+    await harness.withPage({ viewport, fontScale, colorScheme: "light" }, async (driver) => {
       async function capture(suffix: string): Promise<void> {
         await driver.waitUntilStable();
         const label = `${scene.name}-${suffix}`;
@@ -39,6 +44,9 @@ async function captureScene(harness: Harness, scene: Scene): Promise<Screenshot[
         throw cause;
       });
       await capture("light");
+      for (const problem of await findControlProblems(driver.page))
+        console.warn(`warn  ${scene.name}: ${problem}`);
+      if (variantName) return;
       await driver.page.emulateMedia({ colorScheme: "dark" });
       await capture("dark");
     });
