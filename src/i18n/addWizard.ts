@@ -31,7 +31,7 @@ export const addWizard = {
       .filter(Boolean)
       .join(" and ") || "Empty for now",
   directoryNote:
-    "Pictures in the folders inside it are added too. They stay where they are, so they take no extra space.",
+    "Includes the folders inside it. Pictures stay where they are, so they take no extra space.",
   emptyDirectoryTitle: "No pictures here yet",
   emptyDirectoryMessage:
     "Monitor this folder in the next step, and pictures are added as they arrive.",
@@ -47,9 +47,8 @@ export const addWizard = {
   newCategory: "New category",
   newCategoryFailed: "Couldn't create the category. Try again.",
   monitor: "Monitor this folder",
-  monitorDescription: "New photos are added by themselves",
+  monitorDescription: "Adds new photos for you",
   saveFailed: "Couldn't add this. Try again.",
-  storageFull: "Your phone is out of space. Free some up, then try again.",
 
   savingTitle: "Adding",
   searching: "Looking through the folder",

@@ -19,7 +19,6 @@ export const backup = {
   exportTooLarge: "This backup would be over the limit of 64 MB. Remove a folder and try again.",
   restore: "Restore from a backup",
   openFailed: "Couldn't open that file. Nothing was changed.",
-  storageFull: "Your phone is out of space. Free some up, then try again.",
 
   refusedTitle: "Can't restore this",
   unchanged: "Nothing was changed.",
@@ -70,6 +69,11 @@ export const backup = {
   },
   searchGallery: "Look in my gallery",
   openDirectories: "Open Folders",
+  removeMissing: "Remove all",
+  removeMissingTitle: (count: number): string =>
+    `Remove ${formatQuantity(count, "missing wallpaper")}?`,
+  removeMissingMessage:
+    "Wallvane stops looking for them, and they leave your library and lists. Restoring the backup again brings them back.",
   searchResult: (count: number): string =>
     count === 0 ? "Nothing more was found" : `${formatQuantity(count, "wallpaper")} found`,
   searchNeedsPermission: "Allow access to photos, then try again. Or add them again yourself.",

@@ -1,7 +1,4 @@
-import { formatQuantity } from "./quantity";
-
 export const detail = {
-  kinds: { static: "Still image", live: "Live wallpaper", video: "Video" },
   origins: { bundled: "Bundled", user: "Added by you", edited: "Edited copy" },
   fromDirectory: "From a folder",
   inUse: "Your current wallpaper",
@@ -11,7 +8,6 @@ export const detail = {
   hidden: "Hidden",
   previous: "Previous wallpaper",
   next: "Next wallpaper",
-  addToList: "Add to list",
   unhide: "Unhide",
 
   setNow: "Set now",
@@ -33,14 +29,13 @@ export const detail = {
   deleteFailed: "Couldn't delete this wallpaper. Try again.",
   unhideFailed: "Couldn't unhide this wallpaper. Try again.",
   editFailed: "Couldn't open the editor. Try again.",
-  libraryFull: (maxCount: number): string =>
-    `Your library is full: it holds ${formatQuantity(maxCount, "wallpaper")}. Delete some first.`,
   goBack: "Go back",
   goneTitle: "This wallpaper is gone",
   goneMessage: "It's no longer in your library.",
   missingTitle: "Can't open this file",
   missingMessage: "It was moved, deleted or damaged. Themes skip it until it's back.",
-  notDownloadedMessage: "Download its category in the Library to get it back.",
+  notDownloadedMessage: "Download its category to get it back. Themes skip it until then.",
+  download: "Download",
   uninstalledTitle: "Not installed",
   uninstalledMessage: "Install this live wallpaper's app again to use it. Themes skip it for now.",
 

@@ -1,4 +1,5 @@
 import { library } from "./library";
+import { formatQuantity } from "./quantity";
 
 export const downloads = {
   download: "Download category",
@@ -17,7 +18,7 @@ export const downloads = {
     unreachable: "The wallpapers couldn't be reached. Check your connection and try again.",
     stalled: "The connection was too slow to finish. Try again, on Wi-Fi if you can.",
     corrupt: "Some files arrived damaged, so none were kept. Try again.",
-    storageFull: "Your phone is out of space. Free some up and try again.",
+    storageFull: library.storageFull,
     notConfigured:
       "This copy of Wallvane was built without a download address. Your own photos still work.",
     interrupted: "The download stopped before it finished. Try again.",
@@ -29,7 +30,7 @@ export const downloads = {
   removeMessage: (size: string): string =>
     `This frees ${size}. Your lists keep these wallpapers and skip them until you download the category again.`,
 
-  offerTitle: (count: number): string => `Get ${count.toLocaleString()} more wallpapers?`,
+  offerTitle: (count: number): string => `Get ${formatQuantity(count, "more wallpaper")}?`,
   offerMessage: (categoryNames: readonly string[]): string =>
     `Download ${categoryNames.join(", ")} for more variety. You can keep using Wallvane meanwhile.`,
   offerConfirm: (size: string): string => `Download ${size}`,

@@ -38,7 +38,6 @@ export const editor = {
   copyTitleSuffix: " (edited)",
   copySaved: (categoryName: string): string => `Copy saved to ${categoryName}`,
   saveCopyFailed: "Couldn't save the copy. Your edits are still here.",
-  storageFull: "Your phone is out of space. Free some up and save again.",
   notEditableTitle: "Only still images can be edited",
   notEditableMessage: "Effects don't apply to videos or live wallpapers.",
   decodeFailedTitle: "Can't open this picture",

@@ -1,7 +1,9 @@
+import { MAX_WALLPAPER_COUNT } from "../domain/limits";
 import type { WallpaperKind } from "../domain/wallpaper";
+import { formatQuantity } from "./quantity";
 
 function formatWallpaperCount(count: number): string {
-  return count === 1 ? "1 wallpaper" : `${count.toLocaleString()} wallpapers`;
+  return formatQuantity(count, "wallpaper");
 }
 
 const kinds: Record<WallpaperKind, string> = {
@@ -14,16 +16,17 @@ export const library = {
   title: "Library",
   wallpaperCount: formatWallpaperCount,
   countWithoutDownload: (count: number): string =>
-    `${count.toLocaleString()} already in your Library`,
+    `${count.toLocaleString("en")} already in your Library`,
   kinds,
   addWallpapers: "Add wallpapers",
   watchedFolders: "Watched folders",
   saveFailed: "Couldn't save that change. Try again.",
+  storageFull: "Your phone is out of space. Free some up, then try again.",
+  libraryFull: `Your library is full: it holds ${formatWallpaperCount(MAX_WALLPAPER_COUNT)}. Delete some first.`,
 
   allCategories: "All categories",
   ownCategories: "Yours",
   bundledCategories: "Wallvane collection",
-  pro: "Pro",
   proNote: "Free to browse. Setting them needs Pro.",
   unlockPro: "See Pro",
 
@@ -44,7 +47,7 @@ export const library = {
   selectAll: "Select all",
   deselectAll: "Deselect all",
   selectionTitle: (count: number): string =>
-    count === 0 ? "Select wallpapers" : `${count.toLocaleString()} selected`,
+    count === 0 ? "Select wallpapers" : `${count.toLocaleString("en")} selected`,
   move: "Move",
   moveTitle: "Move to",
   moved: (count: number, categoryName: string): string =>
@@ -52,7 +55,7 @@ export const library = {
 
   hide: "Hide",
   hidden: (count: number): string => `${formatWallpaperCount(count)} hidden`,
-  hiddenCount: (count: number): string => `${count.toLocaleString()} hidden`,
+  hiddenCount: (count: number): string => `${count.toLocaleString("en")} hidden`,
   hiddenTitle: "Hidden",
   hiddenNote: "Themes and lists skip these. Tap the ones you want back.",
   viewHidden: "View hidden",
@@ -84,6 +87,8 @@ export const library = {
   deleteCategory: "Delete category",
   deleteSourceTitle: (name: string): string => `Delete ${name}?`,
   emptyCategoryDeletion: "This category is empty.",
+  directoriesUnwatched: (directoryNames: readonly string[]): string =>
+    `Wallvane will stop watching ${directoryNames.join(", ")}.`,
   noDependentRules: "No rule uses it.",
   dependentRules: (ruleCount: number): string =>
     ruleCount === 1

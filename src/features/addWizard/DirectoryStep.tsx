@@ -5,7 +5,7 @@ import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { Section } from "../../ui/Section";
-import type { DirectoryPreview } from "../directories/pickDirectory";
+import { type DirectoryPreview, isDirectoryEmpty } from "../directories/pickDirectory";
 import { SelectionCard } from "./SelectionCard";
 import { WizardPage } from "./WizardPage";
 
@@ -21,7 +21,7 @@ const text = strings.addWizard;
 
 export function DirectoryStep(props: DirectoryStepProps): ReactElement {
   const { directory, isPicking, onPickAnother, onBack, onNext } = props;
-  const isEmpty = directory.fileCount + directory.subdirectoryCount === 0;
+  const isEmpty = isDirectoryEmpty(directory);
   const footer = (
     <>
       <Button
@@ -36,7 +36,7 @@ export function DirectoryStep(props: DirectoryStepProps): ReactElement {
   return (
     <WizardPage stepNumber={2} title={text.directoryTitle} onBack={onBack} footer={footer}>
       <Section note={isEmpty ? undefined : text.directoryNote}>
-        <SelectionCard selection={{ type: "directory", directory }} pictureHeight={220} />
+        <SelectionCard selection={{ type: "directory", directory }} isLarge />
       </Section>
       {isEmpty && (
         <EmptyState

@@ -27,21 +27,30 @@ function getRowProps(selection: Exclude<Selection, { type: "video" }>): RowProps
   }
 }
 
+const COLLAGE_HEIGHT = 220;
+
 interface SelectionCardProps {
   selection: Selection;
-  pictureHeight?: number;
+  /** Shows a collage above the row, in place of the row's one thumbnail. */
+  isLarge?: boolean;
 }
 
 /** What is about to be added. */
-export function SelectionCard({ selection, pictureHeight }: SelectionCardProps): ReactElement {
+export function SelectionCard({ selection, isLarge }: SelectionCardProps): ReactElement {
   if (selection.type === "video") {
     return <ClipSummary video={selection.video} settings={selection.settings} />;
   }
   const thumbnails = getSelectionThumbnails(selection);
   return (
     <Card>
-      {thumbnails.length > 0 && <ThumbnailCollage sources={thumbnails} height={pictureHeight} />}
-      <Row numberOfLines={2} {...getRowProps(selection)} />
+      {isLarge && thumbnails.length > 0 && (
+        <ThumbnailCollage sources={thumbnails} height={COLLAGE_HEIGHT} />
+      )}
+      <Row
+        numberOfLines={2}
+        thumbnail={isLarge ? undefined : thumbnails[0]}
+        {...getRowProps(selection)}
+      />
     </Card>
   );
 }

@@ -44,12 +44,14 @@ export function SummaryStep({ summary, onAddMore, onDone }: SummaryStepProps): R
   const { addedIds, relinkedIds, skippedFiles, isCancelled } = result;
   const isAdded = addedIds.length > 0;
   const relinkedText = relinkedIds.length > 0 ? text.relinked(relinkedIds.length) : null;
-  const headline = isAdded ? text.added(addedIds.length) : (relinkedText ?? text.noPictures);
+  const isStorageFull = skippedFiles.some(({ reason }) => reason === "storageFull");
+  const failureText = isStorageFull ? text.skipReasons.storageFull : text.noPictures;
+  const headline = isAdded ? text.added(addedIds.length) : (relinkedText ?? failureText);
   const message = [
     isAdded && text.addedTo(categoryName),
     isAdded && relinkedText,
     isMonitored && text.monitoring,
-    skippedFiles.some(({ reason }) => reason === "storageFull") && text.freeUpSpace,
+    isStorageFull && text.freeUpSpace,
   ]
     .filter(Boolean)
     .join("\n");

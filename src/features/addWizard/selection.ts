@@ -1,6 +1,3 @@
-import { UserError } from "../../domain/errors";
-import { strings } from "../../i18n";
-import { isStorageFullError } from "../../services/files";
 import type { PickedFile, PickedVideo } from "../../services/media";
 import type { InstalledLiveWallpaper } from "../../services/wallpapers";
 import { replaceMissingVideo } from "../../storage/missingWallpapers";
@@ -9,10 +6,11 @@ import { importDirectory, releaseUnusedGrant } from "../directories/directoryOpe
 import { type DirectoryPreview, pickDirectory } from "../directories/pickDirectory";
 import { saveLiveWallpaper } from "../live/saveLiveWallpaper";
 import { createImportResult, type ImportResult, type TaskOptions } from "../media/importResult";
+import { removePickedFiles } from "../media/removePickedFiles";
+import { rethrowWriteError } from "../media/storageErrors";
 import { type ClipSettings, createDefaultClipSettings } from "../video/clipSettings";
 import { pickVideo } from "../video/pickVideo";
 import { saveVideoWallpaper } from "../video/saveVideoWallpaper";
-import { removePickedFiles } from "../media/removePickedFiles";
 import { importPhotos } from "./importPhotos";
 
 export const WALLPAPER_TYPES = ["photos", "directory", "live", "video"] as const;
@@ -101,16 +99,12 @@ export function saveSelection(
   destination: Destination,
   options: Required<TaskOptions>,
 ): Promise<ImportResult> {
-  return saveByType(runtime, selection, destination, options).catch((cause: unknown) => {
-    throw isStorageFullError(cause)
-      ? new UserError(strings.addWizard.storageFull, { cause })
-      : cause;
-  });
+  return saveByType(runtime, selection, destination, options).catch(rethrowWriteError);
 }
 
 /** The URIs of the first few pictures. */
 export function getSelectionThumbnails(selection: Selection): string[] {
-  if (selection.type === "photos") return selection.files.slice(0, 5).map(({ uri }) => uri);
+  if (selection.type === "photos") return selection.files.slice(0, 3).map(({ uri }) => uri);
   if (selection.type === "directory") return selection.directory.thumbnails;
   const thumbnailUri = selection.type === "live" ? selection.installed?.thumbnailUri : null;
   return thumbnailUri ? [thumbnailUri] : [];

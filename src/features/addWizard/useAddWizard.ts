@@ -9,6 +9,7 @@ import { getWallpaper } from "../../storage/wallpapers";
 import { useRuntime } from "../../store/StoreProvider";
 import { playHaptic } from "../../ui/haptics";
 import { useAction } from "../../ui/useAction";
+import { isDirectoryEmpty } from "../directories/pickDirectory";
 import type { ImportResult, TaskProgress } from "../media/importResult";
 import { removePickedFiles } from "../media/removePickedFiles";
 import {
@@ -70,7 +71,9 @@ function getDefaultDestination(
   const defaultId = isStill ? PHOTOS_CATEGORY_ID : LIVE_CATEGORY_ID;
   return {
     categoryId: isCustom ? opened.id : defaultId,
-    monitored: selection.type === "directory" && params.initialType === "directory",
+    monitored:
+      selection.type === "directory" &&
+      (params.initialType === "directory" || isDirectoryEmpty(selection.directory)),
   };
 }
 
@@ -111,8 +114,9 @@ export function useAddWizard(params: WizardParams): AddWizard {
       return;
     }
     setState({ step: "pick", selection });
-    if (previous && !isSameDirectory(previous, selection))
+    if (previous && !isSameDirectory(previous, selection)) {
       await discardSelection(runtime, previous);
+    }
   }, text.pickFailed);
 
   const removePhoto = useAction((pickedFiles: readonly PickedFile[], file: PickedFile) => {

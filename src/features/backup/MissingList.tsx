@@ -11,7 +11,9 @@ import type { IconName } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { useAction } from "../../ui/useAction";
+import { useDialogs } from "../../ui/useDialogs";
 import { useSnackbar } from "../../ui/useSnackbar";
+import { deleteWallpapers } from "../library/deleteWallpapers";
 import { FileList } from "../media/FileList";
 import { grantPermission } from "../permissions/requestPermission";
 import { relinkWallpapers } from "./relinkWallpapers";
@@ -36,6 +38,7 @@ interface MissingListProps {
 /** Names each missing wallpaper, under the actions that can bring them back. */
 export function MissingList({ wallpapers, header, hasFooter }: MissingListProps): ReactElement {
   const runtime = useRuntime();
+  const { confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
   const hasType = (...types: MissingWallpaper["type"][]): boolean =>
     wallpapers.some(({ type }) => types.includes(type));
@@ -50,6 +53,20 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
     const foundCount = wallpapers.length - countMissingWallpapers(runtime.storage.database);
     showSnackbar({ message: text.searchResult(foundCount) });
   }, text.searchFailed);
+
+  const removeAll = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: text.removeMissingTitle(wallpapers.length),
+      message: text.removeMissingMessage,
+      confirmLabel: strings.common.remove,
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      await deleteWallpapers(
+        runtime,
+        wallpapers.map(({ id }) => id),
+      );
+  }, strings.library.saveFailed);
 
   const remedies = (
     <Card isPadded style={styles.card}>
@@ -79,6 +96,7 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
             onPress={() => router.push("/folders")}
           />
         )}
+        <Button isCompact variant="text" label={text.removeMissing} onPress={removeAll.run} />
       </View>
     </Card>
   );

@@ -4,13 +4,13 @@ import { UserError } from "../../domain/errors";
 import { MAX_BACKUP_BYTE_SIZE } from "../../domain/limits";
 import { toIsoString } from "../../domain/time";
 import { strings } from "../../i18n";
-import { isStorageFullError } from "../../services/files";
 import { listAllItemIds, mapBackedUpWallpapers } from "../../storage/backupRows";
 import { listCategories } from "../../storage/categories";
 import { listLists } from "../../storage/lists";
 import { listThemes } from "../../storage/themes";
 import { listDirectories, listIgnoredFiles } from "../../storage/watchedDirectories";
 import { type MediaContext, yieldToEventLoop } from "../media/mediaContext";
+import { rethrowWriteError } from "../media/storageErrors";
 import { type Backup, BACKUP_FORMAT, BACKUP_VERSION, backupSettingsSchema } from "./backupSchema";
 import { getUriSuffix, toEntry } from "./wallpaperEntries";
 
@@ -65,7 +65,7 @@ export async function exportBackup(context: MediaContext): Promise<void> {
     if (byteSize > MAX_BACKUP_BYTE_SIZE) throw new UserError(strings.backup.exportTooLarge);
   } catch (cause) {
     await files.remove(directoryUri);
-    throw isStorageFullError(cause) ? new UserError(strings.backup.storageFull, { cause }) : cause;
+    rethrowWriteError(cause);
   }
   await pickers.shareFile(uri, "application/json");
 }

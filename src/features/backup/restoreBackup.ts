@@ -1,6 +1,3 @@
-import { UserError } from "../../domain/errors";
-import { strings } from "../../i18n";
-import { isStorageFullError } from "../../services/files";
 import { logFailure } from "../../services/logger";
 import { listCategories } from "../../storage/categories";
 import type { Database } from "../../storage/database";
@@ -9,6 +6,7 @@ import type { Runtime } from "../../store/runtime";
 import { queueDownloads } from "../downloads/downloadQueue";
 import type { TaskOptions } from "../media/importResult";
 import { type MediaContext, runExclusively, yieldToEventLoop } from "../media/mediaContext";
+import { rethrowWriteError } from "../media/storageErrors";
 import { rollBackSettings } from "../recovery/rollBackInterruptedWork";
 import { seedBuiltIns } from "../setup/seedBuiltIns";
 import { type Backup, backupSettingsSchema } from "./backupSchema";
@@ -73,11 +71,7 @@ export async function restoreBackup(
   await yieldToEventLoop(runtime.services.clock);
   const queuedCategoryIds = listRequiredDownloads(runtime.storage.database, backup);
   const lockedThemeName = await runExclusively(runtime, () => replaceSetup(runtime, backup)).catch(
-    (cause: unknown) => {
-      throw isStorageFullError(cause)
-        ? new UserError(strings.backup.storageFull, { cause })
-        : cause;
-    },
+    rethrowWriteError,
   );
 
   // The restore has committed, and the next start or the Library can repeat each of these steps.

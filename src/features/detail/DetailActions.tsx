@@ -10,6 +10,8 @@ import { Button } from "../../ui/Button";
 import { IconButton, type IconButtonProps } from "../../ui/IconButton";
 import { spacing } from "../../ui/tokens";
 import { useAction } from "../../ui/useAction";
+import { queueDownloads } from "../downloads/downloadQueue";
+import { openLibrary } from "../library/navigation";
 import { useDeleteWallpapers } from "../library/useDeleteWallpapers";
 import { useRequireProFor } from "../lists/useRequireProFor";
 import { useAddToList } from "../lists/useAddToList";
@@ -42,7 +44,8 @@ export function DetailActions({
   onPlayingChange,
   onDeleted,
 }: DetailActionsProps): ReactElement {
-  const { database } = useRuntime().storage;
+  const runtime = useRuntime();
+  const { database } = runtime.storage;
   const { fontScale } = useWindowDimensions();
   const requireProFor = useRequireProFor();
   const deleteWallpapers = useDeleteWallpapers();
@@ -59,6 +62,11 @@ export function DetailActions({
     async () => setWallpapersHidden(database, [wallpaper.id], false),
     text.unhideFailed,
   );
+  const download = useAction(async () => {
+    queueDownloads(runtime, [wallpaper.categoryId]);
+    openLibrary(wallpaper.categoryId);
+  }, strings.downloads.startFailed);
+  const primaryStyle = [styles.primaryButton, { flexBasis: PRIMARY_BUTTON_WIDTH * fontScale }];
 
   return (
     <View style={styles.actions}>
@@ -80,7 +88,7 @@ export function DetailActions({
       )}
       <CaptionedButton
         icon="playlist_add"
-        label={text.addToList}
+        label={strings.lists.addToList}
         onPress={() => listAddition.run([wallpaper.id])}
       />
       {wallpaper.hidden ? (
@@ -88,14 +96,18 @@ export function DetailActions({
       ) : (
         <CaptionedButton icon="delete" label={common.delete} onPress={deletion.run} />
       )}
-      <Button
-        label={text.setNow}
-        icon={isLocked ? "lock" : undefined}
-        isDisabled={!isUsable}
-        isLoading={setNow.isRunning}
-        onPress={() => setNow.run(wallpaper)}
-        style={[styles.primaryButton, { flexBasis: PRIMARY_BUTTON_WIDTH * fontScale }]}
-      />
+      {wallpaper.missing && wallpaper.origin === "bundled" ? (
+        <Button label={text.download} onPress={download.run} style={primaryStyle} />
+      ) : (
+        <Button
+          label={text.setNow}
+          icon={isLocked ? "lock" : undefined}
+          isDisabled={!isUsable}
+          isLoading={setNow.isRunning}
+          onPress={() => setNow.run(wallpaper)}
+          style={primaryStyle}
+        />
+      )}
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function DetailCaption({ detail }: { detail: WallpaperDetail }): ReactEle
         {wallpaper.title}
       </Text>
       <Text variant="bodySmall" color="secondary">
-        {[text.kinds[wallpaper.kind], origin, categoryName].join(" · ")}
+        {[strings.library.kinds[wallpaper.kind], origin, categoryName].join(" · ")}
       </Text>
       {clip && (
         <Text variant="bodySmall" color="secondary">

@@ -19,6 +19,10 @@ export interface DirectoryPreview extends PickedDirectory {
   stored: WatchedDirectory | null;
 }
 
+export function isDirectoryEmpty({ fileCount, subdirectoryCount }: DirectoryPreview): boolean {
+  return fileCount + subdirectoryCount === 0;
+}
+
 async function previewDirectory(
   { services, storage }: MediaContext,
   picked: PickedDirectory,

@@ -4,6 +4,7 @@ import {
   listDirectoryPhotos,
   listMissingPhotos,
   listOtherDirectoryPhotos,
+  type PhotoFile,
 } from "../../storage/photoFiles";
 import { listIgnoredFiles } from "../../storage/watchedDirectories";
 import { getDocumentKey } from "../media/fileNames";
@@ -29,6 +30,7 @@ function planUnknownFiles(
   database: Database,
   directoryId: string,
   files: readonly DirectoryEntry[],
+  unlistedPhotos: readonly PhotoFile[],
 ): Pick<ScanPlan, "pendingFiles" | "duplicateFiles"> {
   if (files.length === 0) return { pendingFiles: [], duplicateFiles: [] };
   const otherKeys = new Set(
@@ -38,7 +40,7 @@ function planUnknownFiles(
   );
   const isDuplicate = ({ uri }: DirectoryEntry): boolean => otherKeys.has(getDocumentKey(uri));
   const newFiles = files.filter((file) => !isDuplicate(file));
-  const idsByUri = matchMissingPhotos(listMissingPhotos(database), newFiles);
+  const idsByUri = matchMissingPhotos(listMissingPhotos(database).concat(unlistedPhotos), newFiles);
   return {
     pendingFiles: newFiles.map((file) => ({
       ...file,
@@ -48,7 +50,10 @@ function planUnknownFiles(
   };
 }
 
-/** Compares a directory's listing with its rows. A missing row never vanishes: it awaits its file. */
+/**
+ * Compares a directory's listing with its rows. A file that moved between subdirectories keeps its
+ * row. A missing row never vanishes: it awaits its file.
+ */
 export function planScan(
   database: Database,
   directoryId: string,
@@ -72,12 +77,19 @@ export function planScan(
   }
 
   const listedUris = new Set(files.map(({ uri }) => uri));
-  const { pendingFiles, duplicateFiles } = planUnknownFiles(database, directoryId, unknownFiles);
+  const unlistedPhotos = photos.filter(({ uri }) => !listedUris.has(uri));
+  const { pendingFiles, duplicateFiles } = planUnknownFiles(
+    database,
+    directoryId,
+    unknownFiles,
+    unlistedPhotos,
+  );
+  const relinkedIds = new Set(pendingFiles.map(({ wallpaperId }) => wallpaperId));
   return {
     pendingFiles: changedFiles.concat(pendingFiles),
     unchangedFiles,
     duplicateFiles,
-    vanishedWallpaperIds: photos.filter(({ uri }) => !listedUris.has(uri)).map(({ id }) => id),
+    vanishedWallpaperIds: unlistedPhotos.map(({ id }) => id).filter((id) => !relinkedIds.has(id)),
     vanishedUnreadableUris: ignoredFiles
       .filter(({ uri, byteSize }) => byteSize !== null && !listedUris.has(uri))
       .map(({ uri }) => uri),

@@ -226,6 +226,21 @@ describe("a rescan", () => {
     expect(listTitles()).toEqual(["b"]);
   });
 
+  test("keeps the wallpaper of a file that moved to a subdirectory", async () => {
+    const { disk, sharedStorage } = app.phone;
+    const expectedIds = listOwnWallpapers(app.runtime).map(({ id }) => id);
+    const bytes = disk.get(sharedStorage.getFileUri("DCIM/Camera/a.jpg"))?.bytes ?? "";
+    sharedStorage.removeFile("DCIM/Camera/a.jpg");
+    const movedUri = sharedStorage.addFile("DCIM/Camera/2026/a.jpg", bytes);
+
+    await rescan();
+
+    expect(listOwnWallpapers(app.runtime)).toMatchObject([
+      { id: expectedIds[0], uri: movedUri },
+      { id: expectedIds[1] },
+    ]);
+  });
+
   test("does not bring back a wallpaper that the user removed", async () => {
     await deleteFirstWallpaper();
 

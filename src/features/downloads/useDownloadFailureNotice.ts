@@ -1,10 +1,11 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
 import { strings } from "../../i18n";
 import { getCategory } from "../../storage/categories";
 import { useRuntime } from "../../store/StoreProvider";
 import { useSnackbar } from "../../ui/useSnackbar";
+import { openLibrary } from "../library/navigation";
 import { getDownloadQueue } from "./downloadQueue";
 
 /** Announces a download that fails while the Library, which shows failures itself, is closed. */
@@ -23,7 +24,7 @@ export function useDownloadFailureNotice(): void {
         message: strings.downloads.failedTitle(category.name),
         action: {
           label: strings.downloads.view,
-          onPress: () => router.push({ pathname: "/library", params: { categoryId } }),
+          onPress: () => openLibrary(categoryId),
         },
       });
     });

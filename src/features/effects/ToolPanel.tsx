@@ -31,32 +31,30 @@ interface PanelProps {
   draft: EffectDraft;
 }
 
-/** Its position counts steps from the minimum, and its label counts them from the neutral value. */
+/** The slider counts steps from the effect's neutral value. */
 function EffectSlider({ draft, tool }: PanelProps & { tool: SliderTool }): ReactElement {
   const { minValue, maxValue, stepsPerUnit } = SLIDER_SCALES[tool];
-  const toPosition = (value: number): number => Math.round((value - minValue) * stepsPerUnit);
-  const toValue = (position: number): number =>
-    (Math.round(position) + minValue * stepsPerUnit) / stepsPerUnit;
-  const neutralPosition = toPosition(NEUTRAL_EFFECTS[tool]);
-  // Read once: a position that is fed back during a drag makes the native thumb jump.
-  const [initialPosition] = useState(() => toPosition(draft.getState().effects[tool]));
-
-  function formatPosition(position: number): string {
-    const stepCount = Math.round(position) - neutralPosition;
-    return neutralPosition > 0 && stepCount > 0 ? `+${stepCount}` : String(stepCount);
-  }
+  const neutralStep = NEUTRAL_EFFECTS[tool] * stepsPerUnit;
+  const toStepCount = (value: number): number => Math.round(value * stepsPerUnit - neutralStep);
+  const toValue = (stepCount: number): number =>
+    (Math.round(stepCount) + neutralStep) / stepsPerUnit;
+  const minStepCount = toStepCount(minValue);
+  // Read once: a value that is fed back during a drag makes the native thumb jump.
+  const [initialStepCount] = useState(() => toStepCount(draft.getState().effects[tool]));
 
   return (
     <Slider
       variant="capsule"
       label={text.tools[tool]}
       icon={TOOL_ICONS[tool]}
-      value={initialPosition}
-      minimumValue={0}
-      maximumValue={toPosition(maxValue)}
+      value={initialStepCount}
+      minimumValue={minStepCount}
+      maximumValue={toStepCount(maxValue)}
       step={1}
-      formatValue={formatPosition}
-      onValueChange={(position) => draft.updateEffects({ [tool]: toValue(position) })}
+      formatValue={(stepCount) =>
+        `${minStepCount < 0 && stepCount > 0 ? "+" : ""}${Math.round(stepCount)}`
+      }
+      onValueChange={(stepCount) => draft.updateEffects({ [tool]: toValue(stepCount) })}
     />
   );
 }

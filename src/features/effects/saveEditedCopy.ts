@@ -8,7 +8,6 @@ import { createWallpaper, type Wallpaper } from "../../domain/wallpaper";
 import { strings } from "../../i18n";
 import type { ImageSource } from "../../render/decodeImage";
 import { renderWallpaper } from "../../render/renderWallpaper";
-import { isStorageFullError } from "../../services/files";
 import type { Services } from "../../services/services";
 import { getCategory } from "../../storage/categories";
 import { getAppDirectories } from "../../storage/paths";
@@ -16,6 +15,7 @@ import { insertWallpapers } from "../../storage/wallpapers";
 import type { Runtime } from "../../store/runtime";
 import { assertLibraryHasRoom } from "../library/libraryLimit";
 import { withMediaJournal } from "../media/mediaJournal";
+import { rethrowWriteError } from "../media/storageErrors";
 
 /** Draws `source` with `effects` at the screen's size into `outputUri`, and returns that size. */
 export async function writeEditedImage(
@@ -71,7 +71,5 @@ export async function saveEditedCopy(
     });
     insertWallpapers(database, [copy]);
     return copy;
-  }).catch((cause: unknown) => {
-    throw isStorageFullError(cause) ? new UserError(strings.editor.storageFull, { cause }) : cause;
-  });
+  }).catch(rethrowWriteError);
 }

@@ -5,15 +5,13 @@ import { LIVE_CATEGORY_ID } from "../../domain/category";
 import { strings } from "../../i18n";
 import type { CategorySummary } from "../../storage/categories";
 import { EmptyState } from "../../ui/EmptyState";
-import { getCategoryCover } from "../downloads/packCatalog";
+import { ILLUSTRATION_PICTURES } from "../media/illustrations";
 import { openAddWizard, openHiddenWallpapers } from "./navigation";
 
 interface CategoryEmptyStateProps {
   category: CategorySummary;
   onBrowse: () => void;
 }
-
-export const ILLUSTRATION_PICTURES = ["dusk", "clear", "night"].map(getCategoryCover);
 
 /** Null for a category that is not downloaded, whose download card says what to do. */
 export function CategoryEmptyState({

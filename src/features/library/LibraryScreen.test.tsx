@@ -1,11 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { addPhotoList } from "../../../dev/node/samplePhotos";
+import { addPhotoList, addPhotos } from "../../../dev/node/samplePhotos";
 import { addList, addTheme } from "../../../dev/sampleData";
 import { addBulkWallpapers } from "../../../test/support/largeCategory";
+import { listOwnWallpapers } from "../../../test/support/mediaFixtures";
 import { renderApp, type RenderedApp } from "../../../test/support/renderApp";
 import { createTestRuntime } from "../../../test/support/testRuntime";
+import { queueDownloads } from "../downloads/downloadQueue";
 import { createCategory } from "./categoryOperations";
 
 async function openPhotos(count: number): Promise<RenderedApp> {
@@ -130,4 +132,28 @@ it("undoes the removal of a list item", async () => {
   await press("Undo");
 
   expect(screen.getByText("Photo 1")).toBeOnTheScreen();
+});
+
+it("announces a download that fails on another screen, and leads to its Retry", async () => {
+  jest.spyOn(console, "warn").mockImplementation();
+  const { assetSource, runtime, perform, press } = await renderApp("/lists");
+  assetSource.state.fault = { type: "fail", afterRequestCount: 0 };
+
+  await perform(() => queueDownloads(runtime, ["dusk"]));
+  expect(screen.getByText("Couldn't download Dusk")).toBeOnTheScreen();
+  await press("View");
+
+  expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+});
+
+it("removes the wallpapers that a restore could not find", async () => {
+  const installation = await createTestRuntime();
+  await addPhotos(installation.runtime, "found", 1);
+  await addPhotos(installation.runtime, "lost", 2, { missing: true });
+  const { runtime, press } = await renderApp("/backup/missing", installation);
+
+  await press("Remove all");
+  await press("Remove");
+
+  expect(listOwnWallpapers(runtime)).toMatchObject([{ id: "found-0" }]);
 });

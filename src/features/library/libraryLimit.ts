@@ -7,6 +7,6 @@ import { countWallpapers } from "../../storage/wallpapers";
 /** Throws a UserError if one more wallpaper would exceed MAX_WALLPAPER_COUNT. */
 export function assertLibraryHasRoom(database: Database): void {
   if (countWallpapers(database) >= MAX_WALLPAPER_COUNT) {
-    throw new UserError(strings.detail.libraryFull(MAX_WALLPAPER_COUNT));
+    throw new UserError(strings.library.libraryFull);
   }
 }

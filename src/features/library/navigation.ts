@@ -10,3 +10,7 @@ export function openAddWizard({ id, bundled }: Category): void {
 export function openHiddenWallpapers({ id }: Category): void {
   router.push({ pathname: "/library/hidden", params: { categoryId: id } });
 }
+
+export function openLibrary(categoryId: string): void {
+  router.push({ pathname: "/library", params: { categoryId } });
+}

@@ -3,6 +3,7 @@ import { common } from "../../i18n/common";
 import { type CategorySummary, listCategories } from "../../storage/categories";
 import { listWallpaperIds } from "../../storage/wallpaperPages";
 import { summarizeSelection } from "../../storage/wallpaperSelection";
+import { listDirectories } from "../../storage/watchedDirectories";
 import { useRuntime } from "../../store/StoreProvider";
 import { useAction } from "../../ui/useAction";
 import { type SheetAction, useDialogs } from "../../ui/useDialogs";
@@ -62,8 +63,15 @@ export function useCategoryActions(onCreated: (categoryId: string) => void): Cat
 
   const confirmDeletion: CategoryCommand = async (category) => {
     const { id, name, visibleCount } = category;
-    const effects =
-      visibleCount === 0 ? text.emptyCategoryDeletion : text.deletionEffects(visibleCount, 0);
+    const directoryNames = listDirectories(database)
+      .filter(({ categoryId, monitored }) => categoryId === id && monitored)
+      .map((directory) => directory.name);
+    const effects = [
+      visibleCount === 0 ? text.emptyCategoryDeletion : text.deletionEffects(visibleCount, 0),
+      directoryNames.length > 0 && text.directoriesUnwatched(directoryNames),
+    ]
+      .filter(Boolean)
+      .join(" ");
     if (!(await confirmSourceDeletion({ sourceType: "category", sourceId: id, name, effects }))) {
       return;
     }

@@ -15,7 +15,7 @@ import { Section } from "../../ui/Section";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { useAction } from "../../ui/useAction";
 import { HelpButton } from "../help/HelpButton";
-import { ILLUSTRATION_PICTURES } from "../library/CategoryEmptyState";
+import { ILLUSTRATION_PICTURES } from "../media/illustrations";
 import type { ListSource } from "../library/sources";
 import { ListItems } from "./ListItems";
 import { ListLoader } from "./ListLoader";

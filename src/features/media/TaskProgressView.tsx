@@ -33,10 +33,14 @@ export function TaskProgressView({
         {fraction === null ? (
           <View style={styles.row}>
             <ActivityIndicator aria-label={label} color={palette.accent} />
-            <Text style={styles.label}>{label}</Text>
-            <Text variant="caption" color="secondary">
-              {detail}
-            </Text>
+            <View style={styles.texts}>
+              <Text>{label}</Text>
+              {detail !== "" && (
+                <Text variant="caption" color="secondary">
+                  {detail}
+                </Text>
+              )}
+            </View>
           </View>
         ) : (
           <ProgressBar progress={fraction} label={label} detail={detail} />
@@ -49,6 +53,6 @@ export function TaskProgressView({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", gap: spacing.xxl },
   pictures: { alignItems: "center" },
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.md },
-  label: { flexGrow: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  texts: { flex: 1 },
 });

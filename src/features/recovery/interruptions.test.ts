@@ -10,11 +10,18 @@ import {
   restartApp,
   takeBackup,
 } from "../../../test/support/mediaFixtures";
+import { startPackServer } from "../../../test/support/packServer";
 import { createTestRuntime, type TestRuntime } from "../../../test/support/testRuntime";
+import { LIVE_CATEGORY_ID } from "../../domain/category";
 import { NEUTRAL_EFFECTS } from "../../domain/effects";
+import { createHttpAssetSource, getDownloadDirectory } from "../../services/httpAssetSource";
+import { getCategory } from "../../storage/categories";
+import { getAppDirectories } from "../../storage/paths";
+import { pickSelection, saveSelection } from "../addWizard/selection";
 import { relinkWallpapers } from "../backup/relinkWallpapers";
 import { restoreBackup } from "../backup/restoreBackup";
 import { scanDirectories } from "../directories/scanDirectories";
+import { getDownloadQueue, queueDownloads } from "../downloads/downloadQueue";
 import { saveEditedCopy } from "../effects/saveEditedCopy";
 
 const PATHS = ["DCIM/a.jpg", "DCIM/b.jpg"];
@@ -38,7 +45,9 @@ async function killAfterCall(
   const { files, keyValueStore, imageDecoder, directories } = phone.services;
   const methods = [
     [files, "write"],
+    [files, "download"],
     [files, "copy"],
+    [files, "move"],
     [files, "remove"],
     [keyValueStore, "setItem"],
     [imageDecoder, "readHeaders"],
@@ -109,6 +118,56 @@ test("an interrupted import of a monitored directory is finished by the next sca
   );
 
   expect(stepCount).toBeGreaterThan(1);
+});
+
+test("an interrupted trim leaves a whole clip or none, and the gallery's video", async () => {
+  const path = "Movies/waves.mp4";
+  const originalUri = installation.phone.sharedStorage.addFile(path, "video bytes");
+  const clipCounts = new Set<number>();
+
+  await interruptAtEachStep(
+    async ({ phone, runtime }) => {
+      phone.pickers.queueAnswer("video", { path, width: 720, height: 1280, durationMs: 9_000 });
+      const selection = await pickSelection(runtime, "video");
+      const destination = { categoryId: LIVE_CATEGORY_ID, monitored: false };
+      const options = { onProgress: jest.fn(), signal: new AbortController().signal };
+      return selection && saveSelection(runtime, selection, destination, options);
+    },
+    async (app) => {
+      clipCounts.add(listOwnWallpapers(app.runtime).length);
+      expectEveryFileToExist(app);
+      expect(app.phone.disk.get(originalUri)).toBeDefined();
+    },
+  );
+
+  expect([...clipCounts]).toEqual([0, 1]);
+});
+
+test("an interrupted download is failed, without a file or a row", async () => {
+  const server = await startPackServer();
+  server.manifest.categories.forEach(({ files }) => files.splice(1));
+  installation = await createTestRuntime({
+    createAssetSource: (services) =>
+      createHttpAssetSource({ ...services, baseUrl: server.baseUrl }),
+  });
+
+  const stepCount = await interruptAtEachStep(
+    ({ runtime }) => {
+      queueDownloads(runtime, ["dusk"]);
+      return getDownloadQueue(runtime).waitUntilIdle();
+    },
+    async ({ phone, runtime }) => {
+      const { files } = runtime.services;
+      const directoryUris = [getAppDirectories(files).pack, getDownloadDirectory(files)];
+      expect(directoryUris.flatMap((uri) => phone.disk.listUris(uri))).toEqual([]);
+      expect(getCategory(runtime.storage.database, "dusk")).toMatchObject({
+        downloadState: "failed",
+        visibleCount: 1,
+      });
+    },
+  ).finally(() => server.close());
+
+  expect(stepCount).toBeGreaterThan(3);
 });
 
 describe("a restore", () => {

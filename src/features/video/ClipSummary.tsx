@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
+import { strings } from "../../i18n";
 import type { PickedVideo } from "../../services/media";
 import { Card } from "../../ui/Card";
 import { Row } from "../../ui/Row";
+import { getPickedTitle } from "../media/fileNames";
 import type { ClipSettings } from "./clipSettings";
 import { describeClip } from "./formatClip";
 import { useVideoFramesQuery } from "./queries";
@@ -22,7 +24,7 @@ export function ClipSummary({ video, settings }: ClipSummaryProps): ReactElement
     <Card>
       <Row
         thumbnail={frameUris?.[0] ?? null}
-        title={video.name}
+        title={getPickedTitle(video.name, strings.video.defaultTitle)}
         subtitle={describeClip(settings)}
         numberOfLines={2}
       />

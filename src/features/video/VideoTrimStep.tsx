@@ -68,7 +68,7 @@ export function VideoTrimStep({
 
   return (
     <PictureScreen
-      actions={<HelpButton topic="addWizard" />}
+      actions={<HelpButton topic="videoTrimmer" />}
       onBack={onBack}
       background={
         <View style={styles.letterbox}>

@@ -13,6 +13,7 @@ import type { Runtime } from "../../store/runtime";
 import { assertLibraryHasRoom } from "../library/libraryLimit";
 import { getPickedTitle } from "../media/fileNames";
 import { withMediaJournal } from "../media/mediaJournal";
+import { removePickedFiles } from "../media/removePickedFiles";
 import type { ClipSettings } from "./clipSettings";
 
 const THUMBNAIL_MAX_HEIGHT = 1280;
@@ -94,7 +95,6 @@ export async function saveVideoWallpaper(
       : strings.video.trimFailed;
     throw new UserError(message, { cause });
   }
-  // The picker's copy of the whole video; the user's original stays in the gallery.
-  await services.files.remove(video.uri);
+  await removePickedFiles(services.files, [video]);
   return wallpaper;
 }

@@ -1,14 +1,14 @@
 import { useIsFocused } from "expo-router";
-import { useVideoPlayer, type VideoPlayer } from "expo-video";
+import { useVideoPlayer, type VideoPlayer, type VideoSource } from "expo-video";
 import { useEffect } from "react";
 
 import { useRuntime } from "../../store/StoreProvider";
 
 /** Returns a player that starts muted, and loops while `shouldPlay` and its screen has focus. */
-export function useLoopingPlayer(uri: string, shouldPlay: boolean): VideoPlayer {
+export function useLoopingPlayer(source: VideoSource, shouldPlay: boolean): VideoPlayer {
   const { phone } = useRuntime().services;
   const isPlaying = useIsFocused() && shouldPlay;
-  const player = useVideoPlayer(uri, (newPlayer) => {
+  const player = useVideoPlayer(source, (newPlayer) => {
     newPlayer.loop = true;
     newPlayer.muted = true;
     newPlayer.audioMixingMode = "mixWithOthers";
