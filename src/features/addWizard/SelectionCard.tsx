@@ -41,15 +41,17 @@ export function SelectionCard({ selection, isLarge }: SelectionCardProps): React
     return <ClipSummary video={selection.video} settings={selection.settings} />;
   }
   const thumbnails = getSelectionThumbnails(selection);
+  const [thumbnail] = thumbnails;
+  const { icon, ...rowProps } = getRowProps(selection);
   return (
     <Card>
-      {isLarge && thumbnails.length > 0 && (
+      {isLarge && thumbnail !== undefined && (
         <ThumbnailCollage sources={thumbnails} height={COLLAGE_HEIGHT} />
       )}
       <Row
         numberOfLines={2}
-        thumbnail={isLarge ? undefined : thumbnails[0]}
-        {...getRowProps(selection)}
+        {...rowProps}
+        {...(!isLarge && thumbnail ? { thumbnail } : { icon })}
       />
     </Card>
   );
