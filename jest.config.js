@@ -19,6 +19,18 @@ const ES_MODULE_PACKAGES = [
   "immer",
 ];
 
+/** Parts of those packages that Node runs as they are. */
+const COMMONJS_PATHS = [
+  "@react-native/babel-preset/",
+  "@shopify/flash-list/dist/",
+  "@shopify/react-native-skia/lib/commonjs/",
+  "expo/virtual/streams",
+  "expo-router/build/",
+  "react-native/Libraries/Renderer/implementations/",
+  "react-native-gesture-handler/lib/commonjs/(?!specs/)",
+  "react-native-screens/lib/commonjs/",
+];
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
@@ -54,12 +66,16 @@ module.exports = {
         ...androidPreset.transform,
         [SCRIPT_PATTERN]: [
           "babel-jest",
-          { ...androidBabelOptions, plugins: [dynamicImportPlugin] },
+          {
+            // Without the engine, the preset compiles classes and async functions down to ES5.
+            caller: { ...androidBabelOptions.caller, engine: "hermes" },
+            configFile: require.resolve("./test/setup/screens.babel.config.js"),
+          },
         ],
       },
       transformIgnorePatterns: [
         `/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`,
-        "/node_modules/@react-native/babel-preset/",
+        `/node_modules/(${COMMONJS_PATHS.join("|")})`,
       ],
       setupFiles: [
         ...androidPreset.setupFiles,

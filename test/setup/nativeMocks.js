@@ -1,9 +1,15 @@
 // Replaces the packages whose native views do not exist in Jest, at the package boundary.
 
+// Babel inlines this value, but only into the files that Jest transforms.
+process.env.EXPO_OS = "android";
+
 jest.mock("@expo/ui", () => {
   const { View } = require("react-native");
   return { Host: View, Switch: View };
 });
+
+// expo-router imports these views for a toolbar that the app does not show.
+jest.mock("@expo/ui/jetpack-compose", () => ({}));
 
 jest.mock("@expo/ui/community/bottom-sheet", () => require("./bottomSheetMock"));
 
