@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 
 import type { Locator, Page } from "playwright-core";
 
-import type { Flow } from "../../../tools/driver/types";
+import type { Driver, Flow } from "../../../tools/driver/types";
 import { INSERT_BULK_WALLPAPERS } from "../../support/largeCategory";
 import { FIXTURE_FILE_COUNT, startPackServer } from "../../support/packServer";
 
@@ -22,6 +22,25 @@ async function dragTo(page: Page, source: Locator, target: Locator): Promise<voi
   await page.mouse.down();
   await page.mouse.move(end.x, end.y, { steps: 8 });
   await page.mouse.up();
+}
+
+async function addBulkWallpapers({ evaluate }: Driver): Promise<void> {
+  await evaluate(({ runtime }, sql) => {
+    const { database } = runtime.storage;
+    database.transact(["wallpapers", "categories"], () => database.run(sql, [200]));
+  }, INSERT_BULK_WALLPAPERS);
+}
+
+async function scrollUntilMounted(
+  { page, waitUntilStable }: Driver,
+  target: Locator,
+): Promise<void> {
+  await page.mouse.move(200, 400);
+  for (let scrollCount = 0; scrollCount < 6 && !(await target.count()); scrollCount += 1) {
+    await page.mouse.wheel(0, 10_000);
+    await waitUntilStable();
+  }
+  await target.waitFor();
 }
 
 export const flows: Flow[] = [
@@ -79,22 +98,32 @@ export const flows: Flow[] = [
   },
   {
     name: "loads further pages while a category scrolls",
-    async run({ page, open, evaluate, waitUntilStable }) {
-      await evaluate(({ runtime }, sql) => {
-        const { database } = runtime.storage;
-        database.transact(["wallpapers", "categories"], () => database.run(sql, [200]));
-      }, INSERT_BULK_WALLPAPERS);
+    async run(driver) {
+      const { page, open } = driver;
+      await addBulkWallpapers(driver);
       await open("/library");
-      const oldestPhoto = getButton(page, /^Photo 1,/);
 
-      await page.getByTestId("wallpaper-cell").first().hover();
-      for (let scrollCount = 0; scrollCount < 6 && !(await oldestPhoto.count()); scrollCount += 1) {
-        await page.mouse.wheel(0, 10_000);
-        await waitUntilStable();
-      }
+      await scrollUntilMounted(driver, getButton(page, /^Photo 1,/));
 
-      await oldestPhoto.waitFor();
       assert.ok((await page.getByTestId("wallpaper-cell").count()) < 100);
+    },
+  },
+  {
+    name: "loads further pages while a list scrolls",
+    async run(driver) {
+      const { page, open, evaluate } = driver;
+      await addBulkWallpapers(driver);
+      await evaluate(({ samples }) =>
+        samples.addList(
+          "long",
+          Array.from({ length: 200 }, (_, index) => `bulk-${index + 1}`),
+        ),
+      );
+      await open("/lists/long");
+
+      await scrollUntilMounted(driver, getButton(page, "Reorder Photo 200"));
+
+      assert.ok((await getButton(page, /^Reorder /).count()) < 50);
     },
   },
 ];

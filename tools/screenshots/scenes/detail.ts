@@ -87,5 +87,36 @@ export const scenes: Scene[] = [
       await open("/wallpaper/photo-0");
     },
   },
+  {
+    name: "detail-not-downloaded",
+    async arrange({ evaluate, open }) {
+      const fields = {
+        origin: "bundled",
+        categoryId: "autumn",
+        title: "Maple Shore",
+        missing: true,
+      } as const;
+      await evaluate(({ samples }, wallpaper) => samples.addPhotos("pack", 1, wallpaper), fields);
+      await open("/wallpaper/pack-0");
+    },
+  },
+  {
+    name: "detail-loading",
+    async arrange({ evaluate, open }) {
+      await evaluate(({ phone: { services } }) => {
+        services.files.getInfo = () => new Promise(() => {});
+      });
+      await open("/wallpaper/starter-night");
+    },
+  },
+  {
+    name: "detail-load-error",
+    async arrange({ evaluate, open }) {
+      await evaluate(({ phone: { services } }) => {
+        services.files.getInfo = () => Promise.reject(new Error("I/O error"));
+      });
+      await open("/wallpaper/starter-night");
+    },
+  },
   { name: "detail-unknown", arrange: ({ open }) => open("/wallpaper/unknown") },
 ];

@@ -83,6 +83,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "live-picker-loading",
+    async arrange({ evaluate, open }) {
+      await evaluate(({ phone: { services } }) => {
+        services.liveWallpapers.listInstalled = () => new Promise(() => {});
+      });
+      await open("/add?type=live");
+    },
+  },
+  {
     name: "live-picker-empty",
     async arrange({ evaluate, open }) {
       await evaluate(({ phone }) => (phone.live.state.installed = []));
