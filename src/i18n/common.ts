@@ -17,12 +17,13 @@ export const common = {
   notNow: "Not now",
   ok: "OK",
   remove: "Remove",
-  rename: "Rename",
+
   reset: "Reset",
   retry: "Retry",
   save: "Save",
   undo: "Undo",
 
+  tagline: "A wallpaper that follows the sky, the clock and your day.",
   loadFailedTitle: "This didn't load",
   loadFailedMessage: "Nothing was lost. Try again.",
   closeSheet: "Hide sheet",

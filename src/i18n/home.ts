@@ -1,7 +1,7 @@
 export const home = {
   activeTheme: "Active theme",
   noneActive: "None active",
-  tagline: "A wallpaper that follows the sky,\nthe clock and your day.",
+
   chooseTheme: "Choose a theme to start",
   themes: "Themes",
   library: "Library",
@@ -52,10 +52,8 @@ export const home = {
     title: "Why this wallpaper",
     message: "The first rule that matches chooses the picture.",
     pausedMessage: "Automatic changes are paused. This is what the rules say right now.",
-    ruleTitle: (condition: string, sourceName: string): string => `${condition} → ${sourceName}`,
+
     conditionResult: (condition: string, result: string): string => `${condition}: ${result}`,
     outranked: "Matches, but a rule above comes first",
-    needsAccessibility: "Needs accessibility access",
-    editTheme: "Edit theme",
   },
 };

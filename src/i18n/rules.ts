@@ -1,8 +1,8 @@
-function formatQuantity(count: number, unit: string): string {
-  return `${count} ${unit}${count === 1 ? "" : "s"}`;
-}
+import { formatQuantity } from "./quantity";
 
 export const rules = {
+  title: (condition: string, sourceName: string): string => `${condition} → ${sourceName}`,
+  needsAccessibility: "Needs accessibility access",
   when: "When",
   andWhen: "And when",
   show: "Show",
@@ -11,7 +11,7 @@ export const rules = {
   deleteRule: "Delete rule",
   addCondition: "Add another condition",
   removeCondition: (name: string): string => `Remove condition: ${name}`,
-  chooseCondition: "Choose a condition",
+
   conditionType: (name: string): string => `Condition: ${name}`,
   reading: (value: string): string => `Now: ${value}`,
   alwaysHint: "When no rule above applies",
@@ -70,8 +70,8 @@ export const rules = {
   source: {
     category: "Category",
     list: "List",
-    summary: (type: string, itemCount: string, isOne: boolean): string =>
-      `${type} · ${itemCount} ${isOne ? "wallpaper" : "wallpapers"}`,
+    summary: (type: string, itemCount: number): string =>
+      `${type} · ${formatQuantity(itemCount, "wallpaper")}`,
     option: (name: string, type: string): string => `${name}, ${type.toLowerCase()}`,
     missing: "Deleted",
     empty: "There are no wallpapers here yet, so this rule changes nothing.",
@@ -84,7 +84,7 @@ export const rules = {
   triggers: {
     unlock: "On unlock",
     shake: "On shake",
-    none: "At the start",
+    none: "When the rule starts",
     note: "The wallpaper also changes as soon as this rule starts to apply.",
     summary: (order: string, triggers: string): string => `${order} · ${triggers}`,
   },

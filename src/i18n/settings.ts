@@ -1,8 +1,3 @@
-function describeInterval(minutes: number): string {
-  if (minutes % 60 !== 0) return `Every ${minutes} min`;
-  return minutes === 60 ? "Every hour" : `Every ${minutes / 60} hours`;
-}
-
 export const settings = {
   title: "Settings",
   saveFailed: "Couldn't save that setting. Try again.",
@@ -17,7 +12,6 @@ export const settings = {
   unit: "Temperature",
   units: { C: "°C", F: "°F" },
   weatherInterval: "Refresh weather",
-  weatherIntervalValue: describeInterval,
 
   wallpapersSection: "Wallpapers",
   effects: "Global effects",
@@ -34,7 +28,7 @@ export const settings = {
   about: {
     title: "About",
     appName: "Wallvane",
-    tagline: "A wallpaper that follows the sky, the clock and your day.",
+
     version: (version: string): string => `Version ${version}`,
     privacySection: "Privacy",
     privacy: {

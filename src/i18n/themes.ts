@@ -1,3 +1,5 @@
+import { formatQuantity } from "./quantity";
+
 export const themes = {
   title: "Themes",
   ownSection: "Your themes",
@@ -5,7 +7,7 @@ export const themes = {
   newTheme: "New theme",
   build: { title: "Build your own", subtitle: "Your pictures, your rules" },
   ruleCount: (count: number): string =>
-    count === 0 ? "No rules yet" : `${count} ${count === 1 ? "rule" : "rules"}`,
+    count === 0 ? "No rules yet" : formatQuantity(count, "rule"),
   summary: (ruleCount: string, conditions: string): string => `${ruleCount} · ${conditions}`,
   notFoundTitle: "This theme is gone",
   notFoundMessage: "It has been deleted. Choose another one.",
@@ -87,7 +89,7 @@ export const themes = {
     showOn: "Show on",
     targets: { home: "Home", lock: "Lock", both: "Both" },
     rules: "Rules, first match wins",
-    rule: (condition: string, sourceName: string): string => `${condition} → ${sourceName}`,
+
     now: "Now",
     noRulesTitle: "No rules yet",
     noRulesMessage: "A rule says what to show when, such as Rain when it rains.",
@@ -100,7 +102,7 @@ export const themes = {
       lightSensor: "Never applies: no light sensor",
       accelerometer: "Never applies: no motion sensor",
     },
-    needsAccessibility: "Needs accessibility access",
+
     sourceEmpty: "No wallpapers here yet",
     needsLocation: "Weather, temperature and day or night rules are off until you set a location.",
     needsPro: "You can edit and try this theme. Activating it needs Pro.",

@@ -17,6 +17,14 @@ export function hasProWallpaperId(database: Database, wallpaperIds: readonly str
   return database.getFirst(sql, [JSON.stringify(wallpaperIds)]) !== null;
 }
 
+/** A user category holds Pro art if an edited copy of it was saved there before a refund. */
+export function hasProCategoryItem(database: Database, categoryId: string): boolean {
+  const sql = `${WITH_PRO_WALLPAPERS}
+    SELECT 1 FROM pro_wallpapers
+    CROSS JOIN wallpapers ON wallpapers.id = pro_wallpapers.id AND category_id = ? LIMIT 1`;
+  return database.getFirst(sql, [categoryId]) !== null;
+}
+
 export function hasProListItem(database: Database, listId: string): boolean {
   const sql = `${WITH_PRO_WALLPAPERS}
     SELECT 1 FROM pro_wallpapers

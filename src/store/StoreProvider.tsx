@@ -1,4 +1,5 @@
 import { configureStore } from "@reduxjs/toolkit";
+import { setupListeners } from "@reduxjs/toolkit/query";
 import { createContext, type ReactNode, useContext, useEffect, useState } from "react";
 import { Provider } from "react-redux";
 
@@ -39,6 +40,14 @@ export function StoreProvider({
       runtime.storage.changes.subscribe((topics) => {
         store.dispatch(api.util.invalidateTags([...topics]));
       }),
+    [runtime, store],
+  );
+  // A return to the foreground is the focus event of `refetchOnFocus`.
+  useEffect(
+    () =>
+      setupListeners(store.dispatch, (dispatch, { onFocus }) =>
+        runtime.services.phone.onForeground(() => dispatch(onFocus())),
+      ),
     [runtime, store],
   );
 

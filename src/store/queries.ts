@@ -2,6 +2,7 @@ import type { Coordinates } from "../domain/fields";
 import type { Settings } from "../domain/settings";
 import type { Wallpaper } from "../domain/wallpaper";
 import type { EngineStatus, Readings } from "../engine/types";
+import type { LocalePreferences } from "../services/phone";
 import { type CategorySummary, listCategories } from "../storage/categories";
 import { getLocation } from "../storage/storedValues";
 import { getWallpaper } from "../storage/wallpapers";
@@ -11,6 +12,7 @@ import { api } from "./api";
 export const {
   useCategoriesQuery,
   useEngineStatusQuery,
+  useLocaleQuery,
   useLocationQuery,
   useReadingsQuery,
   useSettingsQuery,
@@ -24,6 +26,9 @@ export const {
     engineStatus: build.query<EngineStatus, void>({
       query: () => (runtime) => runtime.engine.getStatus(),
       providesTags: ["engine", "themes", "wallpapers", "permissions"],
+    }),
+    locale: build.query<LocalePreferences, void>({
+      query: () => (runtime) => runtime.services.phone.getLocale(),
     }),
     location: build.query<Coordinates | null, void>({
       query: () => (runtime) => getLocation(runtime.storage),

@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from "./Touchable";
 export interface ChipProps extends Omit<TouchableProps, "children" | "disabled" | "role"> {
   label: string;
   icon?: IconName;
+  /** Shows that the chip opens something. */
+  hasChevron?: boolean;
   isSelected?: boolean;
   isDisabled?: boolean;
   role?: "button" | "checkbox" | "radio" | "tab";
@@ -17,6 +19,7 @@ export interface ChipProps extends Omit<TouchableProps, "children" | "disabled" 
 export function Chip({
   label,
   icon,
+  hasChevron,
   isSelected = false,
   isDisabled,
   role = "button",
@@ -43,6 +46,11 @@ export function Chip({
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {hasChevron && (
+          <View style={styles.chevron}>
+            <Icon name="chevron_right" size={18} color={color} />
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -88,6 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  chevron: { marginHorizontal: -spacing.xs },
   wrappedGroup: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 0 },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

@@ -1,27 +1,16 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { common } from "../i18n/common";
-import { Button, type ButtonProps } from "./Button";
+import { ButtonPair } from "./ButtonPair";
 import { RowGroup } from "./Card";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Sheet } from "./Sheet";
 import { TextField } from "./TextField";
-import { spacing } from "./tokens";
 import type { ChooseActionOptions, ConfirmOptions, PromptTextOptions } from "./useDialogs";
 
 interface DialogProps<Options, Result> {
   options: Options;
   onResolve: (result: Result) => void;
-}
-
-function DialogButtons(props: { cancel: ButtonProps; confirm: ButtonProps }): ReactElement {
-  return (
-    <View style={styles.buttons}>
-      <Button variant="tonal" style={styles.button} {...props.cancel} />
-      <Button style={styles.button} {...props.confirm} />
-    </View>
-  );
 }
 
 export function ConfirmSheet({
@@ -36,9 +25,9 @@ export function ConfirmSheet({
       message={message}
       onClose={cancel}
       footer={
-        <DialogButtons
-          cancel={{ label: cancelLabel, onPress: cancel }}
-          confirm={{
+        <ButtonPair
+          secondary={{ label: cancelLabel, onPress: cancel }}
+          primary={{
             label: confirmLabel,
             variant: isDestructive ? "destructive" : "primary",
             onPress: () => onResolve(true),
@@ -115,15 +104,10 @@ export function PromptSheet({
         onChangeText={setText}
         onSubmitEditing={submitText}
       />
-      <DialogButtons
-        cancel={{ label: common.cancel, onPress: cancel }}
-        confirm={{ label: confirmLabel, onPress: submitText }}
+      <ButtonPair
+        secondary={{ label: common.cancel, onPress: cancel }}
+        primary={{ label: confirmLabel, onPress: submitText }}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap-reverse", gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: "40%", maxWidth: "100%" },
-});

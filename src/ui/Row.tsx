@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from "./Touchable";
 export interface RowProps extends Omit<TouchableProps, "children" | "disabled"> {
   title: string;
   subtitle?: string;
+  /** A line in the error color, above the subtitle. */
+  error?: string;
   icon?: IconName;
   /** `null` shows the placeholder. */
   thumbnail?: ThumbnailSource;
@@ -35,6 +37,7 @@ const STACKED_FONT_SCALE = 1.5;
 export function Row({
   title,
   subtitle,
+  error,
   icon,
   thumbnail,
   leading,
@@ -59,6 +62,11 @@ export function Row({
         <Text color={color} numberOfLines={numberOfLines}>
           {title}
         </Text>
+        {error !== undefined && (
+          <Text variant="caption" color="error">
+            {error}
+          </Text>
+        )}
         {subtitle !== undefined && (
           <Text variant="caption" color={subtitleColor} numberOfLines={numberOfLines}>
             {subtitle}

@@ -6,20 +6,23 @@ import { getScrimColor, SCRIM_OPACITY } from "./tokens";
 const FADE_HEIGHT = 140;
 
 // A smoothstep curve, because a linear fade shows an edge at both ends.
-const FADE_COLORS = [
-  getScrimColor(SCRIM_OPACITY),
-  getScrimColor(SCRIM_OPACITY * 0.96),
-  ...[0.84, 0.68, 0.5, 0.32, 0.16, 0.04, 0].map((share) => getScrimColor(SCRIM_OPACITY * share)),
-] as const;
+const FADE_SHARES = [0.96, 0.84, 0.68, 0.5, 0.32, 0.16, 0.04];
+
+interface ScrimProps {
+  edge: "top" | "bottom";
+  opacity?: number;
+}
 
 /** Darkens its parent, which touches the given screen edge, and fades out beyond it. */
-export function Scrim({ edge }: { edge: "top" | "bottom" }): ReactElement {
+export function Scrim({ edge, opacity = SCRIM_OPACITY }: ScrimProps): ReactElement {
   const isTop = edge === "top";
+  const color = getScrimColor(opacity);
+  const fadeColors = FADE_SHARES.map((share) => getScrimColor(opacity * share));
   return (
     <View style={[styles.scrim, isTop ? styles.top : styles.bottom]}>
-      <View style={styles.solid} />
+      <View style={[styles.solid, { backgroundColor: color }]} />
       <LinearGradient
-        colors={FADE_COLORS}
+        colors={[color, ...fadeColors, getScrimColor(0)]}
         start={{ x: 0, y: isTop ? 0 : 1 }}
         end={{ x: 0, y: isTop ? 1 : 0 }}
         style={styles.fade}
@@ -32,6 +35,6 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   top: { top: 0, bottom: -FADE_HEIGHT },
   bottom: { top: -FADE_HEIGHT, bottom: 0, flexDirection: "column-reverse" },
-  solid: { flex: 1, backgroundColor: getScrimColor(SCRIM_OPACITY) },
+  solid: { flex: 1 },
   fade: { height: FADE_HEIGHT },
 });

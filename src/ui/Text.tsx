@@ -9,7 +9,11 @@ export interface TextProps extends NativeTextProps {
   align?: "left" | "center" | "right";
 }
 
-const TITLE_MAX_FONT_SCALE = 1.4;
+/** Text that is large already grows less, as it does by itself from Android 14. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof typography, number>> = {
+  title: 1.25,
+  headline: 1.5,
+};
 
 export function Text({
   variant = "body",
@@ -21,7 +25,7 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "title" ? TITLE_MAX_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[typography[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -8,7 +8,7 @@ import { navigateBack } from "./navigateBack";
 import { Surface } from "./palette";
 import { Scrim } from "./Scrim";
 import { useSnackbarOffset } from "./snackbarContext";
-import { sizes, spacing, wallpaperPalette } from "./tokens";
+import { CARD_SCRIM_OPACITY, sizes, spacing, wallpaperPalette } from "./tokens";
 
 export interface WallpaperScreenProps {
   /** Fills the screen, and receives the touches that no control takes. */
@@ -22,6 +22,10 @@ export interface WallpaperScreenProps {
   actions?: ReactNode;
   /** Controls over a scrim, with margins and gaps. Scrolls when it does not fit. */
   bottom?: ReactNode;
+  /** Stays in view below `bottom`, which it needs. */
+  footer?: ReactNode;
+  /** All text of `bottom` is on cards, so a lighter scrim keeps its contrast. */
+  isBottomOnCards?: boolean;
   /** Shows the background alone and keeps the controls mounted. */
   areControlsHidden?: boolean;
   /** Fills the space between the header and `bottom`, with no scrim. */
@@ -35,12 +39,15 @@ export function WallpaperScreen({
   top,
   actions,
   bottom,
+  footer,
+  isBottomOnCards = false,
   areControlsHidden = false,
   children,
 }: WallpaperScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
+  const insetStyle = { paddingBottom: insets.bottom + spacing.md };
   useSnackbarOffset(bottom ? bottomHeight : insets.bottom);
 
   return (
@@ -55,7 +62,7 @@ export function WallpaperScreen({
           </View>
           {Boolean(bottom) && (
             <View style={[styles.scrimAnchor, { bottom: 0, height: bottomHeight }]}>
-              <Scrim edge="bottom" />
+              <Scrim edge="bottom" opacity={isBottomOnCards ? CARD_SCRIM_OPACITY : undefined} />
             </View>
           )}
           <View
@@ -82,13 +89,11 @@ export function WallpaperScreen({
             >
               <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[
-                  styles.bottomContent,
-                  { paddingBottom: insets.bottom + spacing.md },
-                ]}
+                contentContainerStyle={[styles.bottomContent, !footer && insetStyle]}
               >
                 {bottom}
               </ScrollView>
+              {Boolean(footer) && <View style={[styles.bottomContent, insetStyle]}>{footer}</View>}
             </View>
           )}
         </View>
@@ -111,6 +116,6 @@ const styles = StyleSheet.create({
   scrimAnchor: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   top: { flex: 1, alignItems: "flex-start", paddingLeft: spacing.xs, pointerEvents: "box-none" },
   middle: { flex: 1, zIndex: 1, pointerEvents: "box-none" },
-  bottom: { flexShrink: 1 },
+  bottom: { flexShrink: 1, gap: spacing.md },
   bottomContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

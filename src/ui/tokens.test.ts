@@ -1,4 +1,5 @@
 import {
+  CARD_SCRIM_OPACITY,
   darkPalette,
   getScrimColor,
   lightPalette,
@@ -6,13 +7,15 @@ import {
   wallpaperPalette,
 } from "./tokens";
 
-/** The RGB channels of a hex color, or of an rgba() color drawn over white. */
-function parseColor(color: string): number[] {
+/** The RGB channels of a hex color, or of an rgba() color drawn over `backdrop`. */
+function parseColor(color: string, backdrop = [255, 255, 255]): number[] {
   if (color.startsWith("#")) {
     return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
   }
   const [red, green, blue, alpha] = color.slice("rgba(".length, -1).split(",").map(Number);
-  return [red, green, blue].map((channel) => channel * alpha + 255 * (1 - alpha));
+  return [red, green, blue].map(
+    (channel, index) => channel * alpha + backdrop[index] * (1 - alpha),
+  );
 }
 
 function getLuminance(color: string): number {
@@ -45,5 +48,11 @@ describe.each([lightPalette, darkPalette])("the $scheme palette", (palette) => {
 
 test("the scrim keeps secondary text at 4.5:1 contrast on a white wallpaper", () => {
   const contrast = getContrast(wallpaperPalette.secondary, getScrimColor(SCRIM_OPACITY));
+  expect(contrast).toBeGreaterThanOrEqual(4.5);
+});
+
+test("a card over the lighter scrim keeps secondary text at 4.5:1 contrast on white", () => {
+  const fill = parseColor(wallpaperPalette.card, parseColor(getScrimColor(CARD_SCRIM_OPACITY)));
+  const contrast = getContrast(wallpaperPalette.secondary, `rgba(${fill.join()}, 1)`);
   expect(contrast).toBeGreaterThanOrEqual(4.5);
 });

@@ -87,6 +87,9 @@ export const wallpaperPalette: Palette = {
 /** The lowest scrim opacity at which wallpaper text keeps 4.5:1 contrast on a white image. */
 export const SCRIM_OPACITY = 0.6;
 
+/** The same for text on a card, which adds its own tone. */
+export const CARD_SCRIM_OPACITY = 0.35;
+
 export function getScrimColor(opacity: number): string {
   return `rgba(8, 6, 20, ${opacity})`;
 }

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { useLocaleQuery } from "../../store/queries";
 
 import { useRuntime } from "../../store/StoreProvider";
 import { useSettings } from "../settings/useSettings";
@@ -10,8 +11,10 @@ export type { Format };
 export function useFormat(): Format {
   const { phone, clock } = useRuntime().services;
   const { unit } = useSettings();
+  // The user can change the clock style in the system settings while the app is in the background.
+  const { data: locale } = useLocaleQuery(undefined, { refetchOnFocus: true });
   return useMemo(
-    () => createFormat(phone.getLocale(), unit, () => clock.now()),
-    [phone, clock, unit],
+    () => createFormat(locale ?? phone.getLocale(), unit, () => clock.now()),
+    [locale, phone, clock, unit],
   );
 }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +8,7 @@ import { Text } from "../../ui/Text";
 import { Thumbnail } from "../../ui/Thumbnail";
 import { spacing } from "../../ui/tokens";
 import { useFormat } from "../format/useFormat";
+import { openWallpaper } from "../home/openWallpaper";
 import { useRuleDescriptions } from "../rules/useRuleDescriptions";
 import type { DayRow } from "./markDayEdges";
 import type { HistoryItem } from "./queries";
@@ -51,14 +51,10 @@ export function HistoryRow({
             />
           }
           title={entry.title ?? (failureCode ? text.nothingPicked : text.deletedWallpaper)}
-          subtitle={failureCode ? `${text.failures[failureCode]}\n${circumstances}` : circumstances}
-          subtitleColor={failureCode ? "error" : "secondary"}
+          error={failureCode ? text.failures[failureCode] : undefined}
+          subtitle={circumstances}
           value={formatTime(atMs)}
-          onPress={
-            wallpaperId === null
-              ? undefined
-              : () => router.push({ pathname: "/wallpaper/[wallpaperId]", params: { wallpaperId } })
-          }
+          onPress={wallpaperId === null ? undefined : () => openWallpaper(wallpaperId)}
         />
       </Card>
     </View>

@@ -41,8 +41,13 @@ function HistoryList(): ReactElement {
 }
 
 export function HistoryScreen(): ReactElement {
+  const hasEntries = Boolean(useHistoryQuery().data?.length);
   return (
-    <Screen title={text.title} body="list" actions={<HelpButton topic="history" />}>
+    <Screen
+      title={text.title}
+      body={hasEntries ? "list" : "scroll"}
+      actions={<HelpButton topic="history" />}
+    >
       <HistoryList />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { FAVOURITES_LIST_ID } from "../../domain/list";
 import { HOUR_MS } from "../../domain/time";
 import { isInList } from "../../storage/listMembership";
 import { getWallpaper } from "../../storage/wallpapers";
+import { getStarterWallpaperId } from "../setup/seedBuiltIns";
 
 /** At 08:00, with the first of three morning photos shown. */
 async function renderHome() {
@@ -26,6 +27,13 @@ it("lists the coming changes with their times", async () => {
   await renderHome();
   expect(screen.getByLabelText("12:00: Photo 1")).toBeOnTheScreen();
   expect(screen.getByLabelText("06:00: Photo 2")).toBeOnTheScreen();
+});
+
+it("follows a change of the phone's clock style", async () => {
+  const { perform, phone } = await renderHome();
+  phone.system.state.locale = { ...phone.system.state.locale, is24Hour: false };
+  await perform(() => phone.resumeApp());
+  expect(screen.getByText("Changed 8:00 AM · Next check 12:00 PM")).toBeOnTheScreen();
 });
 
 it("shows a background change at once", async () => {
@@ -61,6 +69,13 @@ it("adds the current picture to the favourites", async () => {
   const { press, runtime } = await renderHome();
   await press("Add to favourites");
   expect(isInList(runtime.storage.database, FAVOURITES_LIST_ID, "morning-0")).toBe(true);
+});
+
+it("needs Pro to add Pro art to the favourites", async () => {
+  const { press, perform, runtime, getPathname } = await renderHome();
+  await perform(() => runtime.engine.setWallpaper(getStarterWallpaperId("christmas"), "both"));
+  await press("Add to favourites");
+  expect(getPathname()).toBe("/purchase");
 });
 
 it("hides the current picture and shows the next", async () => {

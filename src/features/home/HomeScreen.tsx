@@ -7,11 +7,9 @@ import { strings } from "../../i18n";
 import { useEngineStatusQuery } from "../../store/queries";
 import { Button } from "../../ui/Button";
 import { ErrorState } from "../../ui/ErrorState";
-import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
-import { sizes, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 import { WallpaperScreen } from "../../ui/WallpaperScreen";
-import { HelpButton } from "../help/HelpButton";
 import { LiveBanners } from "../live/LiveBanners";
 import { ThemeNeedBanners } from "../permissions/ThemeNeedBanners";
 import { RevocationBanner } from "../pro/RevocationBanner";
@@ -29,7 +27,9 @@ const text = strings.home;
 function Invitation(): ReactElement {
   return (
     <View style={styles.invitation}>
-      <Text align="center">{text.tagline}</Text>
+      <Text align="center" maxFontSizeMultiplier={1.5} style={styles.tagline}>
+        {strings.common.tagline}
+      </Text>
       <Button label={text.chooseTheme} onPress={() => router.navigate("/themes")} />
     </View>
   );
@@ -51,20 +51,7 @@ function LoadedHome({ status }: { status: EngineStatus }): ReactElement {
           />
         }
         top={<HomeHeader status={status} onExplain={() => setIsExplaining(true)} />}
-        actions={
-          <>
-            {status.lastChangeAtMs !== null && (
-              <IconButton
-                variant="round"
-                size={sizes.touchTarget}
-                icon="history"
-                label={text.history}
-                onPress={() => router.navigate("/history")}
-              />
-            )}
-            <HelpButton topic="home" />
-          </>
-        }
+
         bottom={
           <>
             <RevocationBanner />
@@ -83,9 +70,10 @@ function LoadedHome({ status }: { status: EngineStatus }): ReactElement {
             ) : (
               <Invitation />
             )}
-            <NavigationBar />
           </>
         }
+        footer={<NavigationBar />}
+        isBottomOnCards={activeTheme !== null}
       />
       {activeTheme && isExplaining && (
         <WhySheet themeId={activeTheme.id} onClose={() => setIsExplaining(false)} />
@@ -105,5 +93,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  invitation: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
+  invitation: { gap: spacing.lg, paddingBottom: spacing.xs },
+  tagline: { alignSelf: "center", maxWidth: 260 },
 });

@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { skipToken } from "@reduxjs/toolkit/query";
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,11 +8,13 @@ import { useReducedMotion } from "react-native-reanimated";
 import { starterAssets } from "../../../assets/starter";
 import type { Wallpaper } from "../../domain/wallpaper";
 import { strings } from "../../i18n";
+import { FadingPicture } from "../../ui/FadingPicture";
 import { WallpaperPicture } from "../detail/WallpaperPicture";
+import { useShownImageUriQuery } from "./queries";
 import type { SkipActions } from "./useSkipActions";
 
 const text = strings.home;
-const CROSS_FADE_MS = 400;
+
 const SWIPE_START_DISTANCE = 24;
 const SWIPE_DISTANCE = 64;
 
@@ -26,6 +28,9 @@ interface HomeWallpaperProps {
 export function HomeWallpaper({ wallpaper, skipActions }: HomeWallpaperProps): ReactElement {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
+  const { data: imageUri } = useShownImageUriQuery(
+    wallpaper?.kind === "static" ? { id: wallpaper.id, uri: wallpaper.uri } : skipToken,
+  );
   const swipe = Gesture.Pan()
     .enabled(skipActions !== undefined)
     .activeOffsetX([-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE])
@@ -56,19 +61,9 @@ export function HomeWallpaper({ wallpaper, skipActions }: HomeWallpaperProps): R
         {wallpaper && wallpaper.kind !== "static" ? (
           <WallpaperPicture wallpaper={wallpaper} isPlaying={isFocused && !isMotionReduced} />
         ) : (
-          <Image
-            source={wallpaper?.uri ?? starterAssets.dawn?.image}
-            accessibilityLabel=""
-            contentFit="cover"
-            transition={isMotionReduced ? 0 : CROSS_FADE_MS}
-            style={styles.picture}
-          />
+          <FadingPicture source={wallpaper ? imageUri : starterAssets.dawn?.image} />
         )}
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { position: "absolute", inset: 0, pointerEvents: "none" },
-});

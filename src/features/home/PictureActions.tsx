@@ -1,6 +1,5 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { FAVOURITES_LIST_ID } from "../../domain/list";
 import type { Wallpaper } from "../../domain/wallpaper";
@@ -8,14 +7,17 @@ import { strings } from "../../i18n";
 import { removeListItem } from "../../storage/lists";
 import { setWallpapersHidden } from "../../storage/wallpapers";
 import { useRuntime } from "../../store/StoreProvider";
+import { Card } from "../../ui/Card";
 import { playHaptic } from "../../ui/haptics";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
-import { sizes, spacing } from "../../ui/tokens";
+import { radius, sizes, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
 import { useAction } from "../../ui/useAction";
 import { useSnackbar } from "../../ui/useSnackbar";
 import { addToFavourites } from "../lists/listOperations";
+import { useRequireProFor } from "../lists/useRequireProFor";
+import { openWallpaper } from "./openWallpaper";
 import { useIsFavouriteQuery } from "./queries";
 
 const text = strings.home;
@@ -35,9 +37,11 @@ export function PictureActions({
   const runtime = useRuntime();
   const { database } = runtime.storage;
   const { showSnackbar } = useSnackbar();
+  const requireProFor = useRequireProFor();
   const { currentData: isFavourite = false } = useIsFavouriteQuery(wallpaper.id);
 
   const toggleFavourite = useAction(async () => {
+    if (!isFavourite && !(await requireProFor([wallpaper.id]))) return;
     playHaptic("toggle");
     if (isFavourite) removeListItem(database, FAVOURITES_LIST_ID, wallpaper.id);
     else addToFavourites(runtime, wallpaper.id);
@@ -57,53 +61,46 @@ export function PictureActions({
     await runtime.engine.changeNow();
   }, text.hideFailed);
 
-  const buttonProps = { variant: "round", size: sizes.touchTarget } as const;
   return (
-    <View style={styles.row}>
-      <Touchable
-        onPress={() =>
-          router.push({
-            pathname: "/wallpaper/[wallpaperId]",
-            params: { wallpaperId: wallpaper.id },
-          })
-        }
-        style={styles.title}
-      >
-        <Text variant="bodyStrong" numberOfLines={2}>
+    <Card style={styles.bar}>
+      <Touchable onPress={() => openWallpaper(wallpaper.id)} style={styles.title}>
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {wallpaper.title}
         </Text>
       </Touchable>
       <IconButton
-        {...buttonProps}
         icon="skip_previous"
         label={text.previous}
         isDisabled={!hasPrevious}
         onPress={onPrevious}
       />
       <IconButton
-        {...buttonProps}
         icon="favorite"
         label={isFavourite ? text.removeFromFavourites : text.addToFavourites}
         isSelected={isFavourite}
         onPress={toggleFavourite.run}
       />
       <IconButton
-        {...buttonProps}
         icon="visibility_off"
         label={text.dontShowAgain}
         isDisabled={wallpaper.hidden}
         onPress={hide.run}
       />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: spacing.xs / 2,
+    borderRadius: radius.sheet,
+  },
   title: {
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: "center",
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.lg - 2,
   },
 });

@@ -1,21 +1,21 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import type { Readings, RuleExplanation } from "../../engine/types";
 import { strings } from "../../i18n";
-import { Button } from "../../ui/Button";
+import { ButtonPair } from "../../ui/ButtonPair";
 import { RowGroup } from "../../ui/Card";
 import { ErrorState } from "../../ui/ErrorState";
 import { LoadingState } from "../../ui/LoadingState";
 import { Row } from "../../ui/Row";
 import { Sheet } from "../../ui/Sheet";
 import { Tag } from "../../ui/Tag";
-import { spacing } from "../../ui/tokens";
 import { useSourcesQuery } from "../library/queries";
 import { capitalizeText } from "../rules/describeConditions";
+import { findSource } from "../rules/sources";
 import { useRuleDescriptions } from "../rules/useRuleDescriptions";
 import { useSettings } from "../settings/useSettings";
+import { getEditorHref } from "../themes/themeRoutes";
 import { useRuleExplanationsQuery } from "./queries";
 
 const text = strings.home.why;
@@ -28,9 +28,7 @@ interface ExplanationRowProps {
 function ExplanationRow({ explanation, readings }: ExplanationRowProps): ReactElement {
   const { rule, conditions, status } = explanation;
   const { describeCondition, describeRule, describeResult } = useRuleDescriptions();
-  const source = useSourcesQuery().data?.find(
-    ({ sourceType, sourceId }) => sourceType === rule.sourceType && sourceId === rule.sourceId,
-  );
+  const source = findSource(useSourcesQuery().data ?? [], rule);
   const resultLines = conditions.map(({ condition, result }) => {
     const resultText = describeResult(condition, result, readings);
     return conditions.length > 1
@@ -43,8 +41,8 @@ function ExplanationRow({ explanation, readings }: ExplanationRowProps): ReactEl
   return (
     <Row
       thumbnail={source?.thumbnails[0] ?? null}
-      title={text.ruleTitle(describeRule(rule), source?.name ?? "")}
-      subtitle={needsAccessibility ? text.needsAccessibility : statusLines.join("\n")}
+      title={strings.rules.title(describeRule(rule), source?.name ?? "")}
+      subtitle={needsAccessibility ? strings.rules.needsAccessibility : statusLines.join("\n")}
       subtitleColor={needsAccessibility ? "warning" : "secondary"}
       trailing={status === "selected" && <Tag label={strings.home.now} />}
     />
@@ -62,7 +60,7 @@ export function WhySheet({
   const { masterOn } = useSettings();
   const { data, isError, refetch } = useRuleExplanationsQuery();
 
-  function leaveFor(href: Parameters<typeof router.push>[0]): void {
+  function leaveFor(href: Href): void {
     onClose();
     router.push(href);
   }
@@ -73,19 +71,13 @@ export function WhySheet({
       message={masterOn ? text.message : text.pausedMessage}
       onClose={onClose}
       footer={
-        <View style={styles.footer}>
-          <Button
-            variant="tonal"
-            label={strings.home.history}
-            onPress={() => leaveFor("/history")}
-            style={styles.button}
-          />
-          <Button
-            label={text.editTheme}
-            onPress={() => leaveFor({ pathname: "/themes/edit", params: { themeId } })}
-            style={styles.button}
-          />
-        </View>
+        <ButtonPair
+          secondary={{ label: strings.home.history, onPress: () => leaveFor("/history") }}
+          primary={{
+            label: strings.themes.editor.title,
+            onPress: () => leaveFor(getEditorHref(themeId)),
+          }}
+        />
       }
     >
       {isError && <ErrorState onRetry={refetch} />}
@@ -102,8 +94,3 @@ export function WhySheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
-});

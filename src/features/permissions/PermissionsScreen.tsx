@@ -6,7 +6,7 @@ import { ErrorState } from "../../ui/ErrorState";
 import { LoadingState } from "../../ui/LoadingState";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
-import { useAction } from "../../ui/useAction";
+
 import { HelpButton } from "../help/HelpButton";
 import { BatteryGuide } from "./BatteryGuide";
 import { PermissionRow } from "./PermissionRow";
@@ -15,7 +15,6 @@ import { usePermissionStatusesQuery } from "./queries";
 export function PermissionsScreen(): ReactElement {
   const text = strings.permissions;
   const { data: statuses, isError, refetch } = usePermissionStatusesQuery();
-  const retry = useAction(refetch, text.requestFailed);
 
   return (
     <Screen
@@ -23,7 +22,7 @@ export function PermissionsScreen(): ReactElement {
       subtitle={text.subtitle}
       actions={<HelpButton topic="permissions" />}
     >
-      {!statuses && (isError ? <ErrorState onRetry={retry.run} /> : <LoadingState />)}
+      {!statuses && (isError ? <ErrorState onRetry={refetch} /> : <LoadingState />)}
       {statuses && (
         <>
           <Section title={text.featuresSection}>

@@ -13,6 +13,7 @@ import { sizes, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
 import { useAction } from "../../ui/useAction";
 import { useDialogs } from "../../ui/useDialogs";
+import { getEditorHref } from "../themes/themeRoutes";
 import { BatterySheet } from "./BatterySheet";
 import { listMissingNeeds, type MissingNeed } from "./missingNeeds";
 import { useMissingNeedsQuery } from "./queries";
@@ -81,7 +82,7 @@ function NeedRow({ need }: { need: MissingNeed }): ReactElement {
       case "lightSensor":
       case "accelerometer": {
         const { activeTheme } = await runtime.engine.getStatus();
-        return router.push({ pathname: "/themes/edit", params: { themeId: activeTheme?.id } });
+        return activeTheme && router.push(getEditorHref(activeTheme.id));
       }
       case "weather":
       case "recentWeather":

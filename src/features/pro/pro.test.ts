@@ -37,6 +37,17 @@ describe("isProTheme", () => {
     expect(isProTheme(runtime.storage.database, theme)).toBe(true);
   });
 
+  test("holds for a theme that reads a category with an edited copy of Pro art", async () => {
+    await addPhotos(runtime, "copy", 1, {
+      origin: "edited",
+      parentId: PRO_WALLPAPER_ID,
+      categoryId: "my-photos",
+    });
+    const theme = buildTheme([{ sourceType: "category", sourceId: "my-photos" }]);
+
+    expect(isProTheme(runtime.storage.database, theme)).toBe(true);
+  });
+
   test("holds for a theme that reads a list with Pro art", () => {
     addList(runtime, "mixed", [getStarterWallpaperId("rain"), PRO_WALLPAPER_ID]);
 

@@ -2,12 +2,11 @@ import type { Source, Theme } from "../../domain/theme";
 import type { Wallpaper } from "../../domain/wallpaper";
 import { getCategory } from "../../storage/categories";
 import type { Database } from "../../storage/database";
-import { hasProListItem, hasProWallpaperId } from "../../storage/proContent";
+import { hasProCategoryItem, hasProListItem, hasProWallpaperId } from "../../storage/proContent";
 
 function isProSource(database: Database, { sourceType, sourceId }: Source): boolean {
-  return sourceType === "category"
-    ? getCategory(database, sourceId)?.pro === true
-    : hasProListItem(database, sourceId);
+  if (sourceType === "list") return hasProListItem(database, sourceId);
+  return getCategory(database, sourceId)?.pro === true || hasProCategoryItem(database, sourceId);
 }
 
 /** True for a Pro template, a copy of one, and a theme whose rules read Pro wallpapers. */

@@ -58,7 +58,7 @@ export function AnnualDateSheet({
             role="radio"
             options={listIntegers(12)}
             selection={[date.month]}
-            columnCount={6}
+            maxColumnCount={6}
             getLabel={strings.conditions.shortMonth}
             getAccessibilityLabel={strings.conditions.month}
             onPress={(month) =>
@@ -71,7 +71,7 @@ export function AnnualDateSheet({
             role="radio"
             options={listIntegers(getMaxDayOfMonth(date.month))}
             selection={[date.day]}
-            columnCount={7}
+            maxColumnCount={7}
             getLabel={String}
             getAccessibilityLabel={(day) => strings.conditions.date({ ...date, day })}
             onPress={(day) => setDate({ ...date, day })}

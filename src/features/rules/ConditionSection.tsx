@@ -121,6 +121,6 @@ export function ConditionSection({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, minWidth: "47%" },
   error: { paddingHorizontal: spacing.lg },
 });

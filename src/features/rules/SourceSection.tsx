@@ -3,14 +3,15 @@ import type { ReactElement } from "react";
 import { orderSchema } from "../../domain/fields";
 import type { Rule } from "../../domain/theme";
 import { strings } from "../../i18n";
-import { useCategoriesQuery, useSettingsQuery } from "../../store/queries";
+import { useCategoriesQuery } from "../../store/queries";
 import { Banner } from "../../ui/Banner";
 import { RowGroup } from "../../ui/Card";
 import { Section } from "../../ui/Section";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { ThumbnailStrip, type ThumbnailStripItem } from "../../ui/ThumbnailStrip";
-import { useFormat } from "../format/useFormat";
+
 import type { SourceSummary } from "../library/queries";
+import { useSettings } from "../settings/useSettings";
 import { ControlPanel } from "./controls/ControlPanel";
 import { setRuleSource } from "./ruleDraft";
 import { findSource, getSourceKey } from "./sources";
@@ -30,6 +31,12 @@ function toStripItem(source: SourceSummary, isProUnlocked: boolean): ThumbnailSt
   };
 }
 
+/** Lists come first, then categories, then the sources that have no picture to show. */
+function getRank({ sourceType, thumbnails }: SourceSummary): number {
+  if (thumbnails.length === 0) return 2;
+  return sourceType === "list" ? 0 : 1;
+}
+
 interface SourceSectionProps {
   rule: Rule;
   sources: readonly SourceSummary[];
@@ -37,8 +44,7 @@ interface SourceSectionProps {
 }
 
 export function SourceSection({ rule, sources, onChange }: SourceSectionProps): ReactElement {
-  const { formatCount } = useFormat();
-  const isProUnlocked = useSettingsQuery().data?.proUnlocked ?? false;
+  const isProUnlocked = useSettings().proUnlocked;
   const { data: categories = [] } = useCategoriesQuery();
   const source = findSource(sources, rule);
   const itemCount = source?.itemCount ?? 0;
@@ -46,9 +52,7 @@ export function SourceSection({ rule, sources, onChange }: SourceSectionProps): 
     ({ id, bundled, downloadState }) =>
       id === rule.sourceId && bundled && downloadState !== "ready",
   );
-  const listsFirst = (["list", "category"] as const).flatMap((type) =>
-    sources.filter(({ sourceType }) => sourceType === type),
-  );
+  const sortedSources = [...sources].sort((first, second) => getRank(first) - getRank(second));
 
   function selectSource(key: string): void {
     const selectedSource = sources.find((candidate) => getSourceKey(candidate) === key);
@@ -59,17 +63,11 @@ export function SourceSection({ rule, sources, onChange }: SourceSectionProps): 
     <Section title={text.show}>
       <RowGroup>
         <ThumbnailStrip
-          items={listsFirst.map((candidate) => toStripItem(candidate, isProUnlocked))}
+          items={sortedSources.map((candidate) => toStripItem(candidate, isProUnlocked))}
           selectedKey={getSourceKey(rule)}
           onSelect={selectSource}
         />
-        <ControlPanel
-          hint={text.source.summary(
-            text.source[rule.sourceType],
-            formatCount(itemCount),
-            itemCount === 1,
-          )}
-        >
+        <ControlPanel hint={text.source.summary(text.source[rule.sourceType], itemCount)}>
           <SegmentedControl
             isInCard
             label={text.order.label}

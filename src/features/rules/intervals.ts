@@ -35,7 +35,7 @@ export function describeInterval(intervalMin: number): string {
 }
 
 /** For example ["on unlock", "every hour"]. */
-export function listTriggerLabels({
+function listTriggerLabels({
   triggers,
   intervalMin,
 }: Pick<Rule, "triggers" | "intervalMin">): string[] {

@@ -30,7 +30,11 @@ export function AboutScreen(): ReactElement {
     <Screen title={text.title}>
       <Card>
         <ThumbnailCollage sources={COVERS} />
-        <Row title={text.appName} subtitle={text.tagline} value={text.version(phone.appVersion)} />
+        <Row
+          title={text.appName}
+          subtitle={strings.common.tagline}
+          value={text.version(phone.appVersion)}
+        />
       </Card>
       <Section title={text.privacySection}>
         <RowGroup>

@@ -14,6 +14,7 @@ import { Slider } from "../../ui/Slider";
 import { useReportFailure } from "../../ui/useReportFailure";
 import { describeManualLocation, getManualLocation } from "../location/manualLocation";
 import { useLocationFixQuery } from "../location/queries";
+import { describeInterval } from "../rules/intervals";
 import { useSettings } from "./useSettings";
 
 const text = strings.settings;
@@ -70,7 +71,7 @@ export function WeatherSettings(): ReactElement {
           minimumValue={MIN_WEATHER_INTERVAL_MIN}
           maximumValue={MAX_WEATHER_INTERVAL_MIN}
           step={INTERVAL_STEP_MIN}
-          formatValue={text.weatherIntervalValue}
+          formatValue={describeInterval}
           onSlidingComplete={(weatherIntervalMin) => updateSettings({ weatherIntervalMin })}
         />
       </RowGroup>

@@ -1,7 +1,7 @@
-import { createTemplate } from "../../domain/templates";
+import { createEventRule, createTemplate } from "../../domain/templates";
 import { themeSchema } from "../../domain/theme";
 import { addBirthday, findSeasonsHemisphere, isBirthdayMissing } from "./templateSetup";
-import { copyTheme } from "./themeDrafts";
+import { copyTheme, getNewRuleIndex } from "./themeDrafts";
 
 describe("copyTheme", () => {
   const template = createTemplate("weekdays", "Weekdays");
@@ -18,6 +18,23 @@ describe("copyTheme", () => {
   test("shortens a name at the limit without splitting a surrogate pair", () => {
     const copy = copyTheme({ ...template, name: "🌧".repeat(20) });
     expect(themeSchema.parse(copy).name).toBe(`${"🌧".repeat(17)} copy`);
+  });
+});
+
+describe("getNewRuleIndex", () => {
+  const rule = {
+    ...createEventRule({ day: 14, month: 2 }, "spring"),
+    id: "new",
+    themeId: "events",
+    priority: 0,
+  };
+
+  test("is above the theme's Always rule", () => {
+    expect(getNewRuleIndex(createTemplate("events", "Events"), rule)).toBe(3);
+  });
+
+  test("is the end of a theme without an Always rule", () => {
+    expect(getNewRuleIndex(createTemplate("day-night", "Day/Night"), rule)).toBe(2);
   });
 });
 

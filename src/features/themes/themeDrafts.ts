@@ -2,7 +2,7 @@ import { createId } from "../../domain/createId";
 import { UserError } from "../../domain/errors";
 import { nameSchema } from "../../domain/fields";
 import { MAX_NAME_LENGTH, MAX_RULE_COUNT } from "../../domain/limits";
-import type { Rule, Theme } from "../../domain/theme";
+import { isUnconditional, type Rule, type Theme } from "../../domain/theme";
 import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
 
@@ -54,6 +54,12 @@ export function insertRule(theme: Theme, rule: Rule, index: number): Theme {
   assertRoomForRule(theme);
   const { rules } = theme;
   return setThemeRules(theme, [...rules.slice(0, index), rule, ...rules.slice(index)]);
+}
+
+/** A rule with a condition goes above the first Always rule, below which it could never apply. */
+export function getNewRuleIndex({ rules }: Theme, rule: Rule): number {
+  const alwaysIndex = rules.findIndex(isUnconditional);
+  return alwaysIndex === -1 || isUnconditional(rule) ? rules.length : alwaysIndex;
 }
 
 export function findNameError(name: string): string | null {

@@ -1,12 +1,14 @@
+import { router } from "expo-router";
 import { useState } from "react";
 
-import { UserError } from "../../domain/errors";
 import type { Theme } from "../../domain/theme";
 import { strings } from "../../i18n";
 import { saveTheme } from "../../storage/themes";
 import { useRuntime } from "../../store/StoreProvider";
 import { playHaptic } from "../../ui/haptics";
 import { useAction } from "../../ui/useAction";
+import { useSnackbar } from "../../ui/useSnackbar";
+import { getEditorHref } from "./themeRoutes";
 import { useAnnounceActivation } from "./useAnnounceActivation";
 import { useTemplateSetup } from "./useTemplateSetup";
 import { useThemeGates } from "./useThemeGates";
@@ -23,11 +25,21 @@ export function useActivateTheme(): ThemeActivation {
   const { requireProAccess, requirePhoneAccess } = useThemeGates();
   const { personalizeTemplate } = useTemplateSetup();
   const announceActivation = useAnnounceActivation();
+  const { showSnackbar } = useSnackbar();
   const [themeId, setThemeId] = useState<string | null>(null);
 
   const { run, isRunning } = useAction(async (storedTheme: Theme) => {
     setThemeId(storedTheme.id);
-    if (storedTheme.rules.length === 0) throw new UserError(strings.themes.activation.needsRule);
+    if (storedTheme.rules.length === 0) {
+      showSnackbar({
+        message: strings.themes.activation.needsRule,
+        action: {
+          label: strings.common.edit,
+          onPress: () => router.push(getEditorHref(storedTheme.id)),
+        },
+      });
+      return;
+    }
     if (!(await requireProAccess(storedTheme))) return;
     const theme = await personalizeTemplate(storedTheme);
     if (!theme || !(await requirePhoneAccess(theme))) return;

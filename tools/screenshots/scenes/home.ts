@@ -1,6 +1,4 @@
-import type { Scene } from "../../driver/types";
-
-type Driver = Parameters<Scene["arrange"]>[0];
+import type { Driver, Scene } from "../../driver/types";
 
 async function activateTemplate({ evaluate }: Driver, templateId: string): Promise<void> {
   await evaluate(async ({ phone, runtime }, themeId) => {
@@ -25,6 +23,17 @@ function createTemplateScene(templateId: string): Scene {
 export const scenes: Scene[] = [
   { name: "home-empty", arrange: ({ page }) => page.getByText("None active").waitFor() },
   ...["time-of-day", "weather", "weekdays", "interval-list"].map(createTemplateScene),
+  {
+    name: "home-twelve-hour-effects",
+    async arrange(driver) {
+      await driver.evaluate(async ({ phone, runtime }) => {
+        phone.system.state.locale = { ...phone.system.state.locale, is24Hour: false };
+        const globalEffects = { ...runtime.storage.settings.get().globalEffects, grayscale: true };
+        await runtime.storage.settings.update({ globalEffects, globalEffectsOn: true });
+      });
+      await activateTemplate(driver, "time-of-day");
+    },
+  },
   {
     name: "home-paused",
     async arrange(driver) {

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { playHaptic } from "../../../ui/haptics";
@@ -10,7 +10,8 @@ import { Touchable } from "../../../ui/Touchable";
 interface OptionGridProps {
   options: readonly number[];
   selection: readonly number[];
-  columnCount: number;
+  /** Fewer where the cells would be narrower than a touch target. */
+  maxColumnCount: number;
   role: "radio" | "checkbox";
   /** Gives unselected options a fill too. */
   isFilled?: boolean;
@@ -19,11 +20,18 @@ interface OptionGridProps {
   onPress: (option: number) => void;
 }
 
+/** Evens out the rows of a narrow grid, so that seven options wrap as four and three. */
+function getColumnCount(optionCount: number, maxColumnCount: number, width: number): number {
+  const fittingCount = Math.max(1, Math.floor(width / sizes.touchTarget));
+  if (fittingCount >= maxColumnCount) return maxColumnCount;
+  return Math.ceil(optionCount / Math.ceil(optionCount / fittingCount));
+}
+
 /** Equal columns of short options, such as weekdays, months or the days of a month. */
 export function OptionGrid({
   options,
   selection,
-  columnCount,
+  maxColumnCount,
   role,
   isFilled = false,
   getLabel,
@@ -35,9 +43,11 @@ export function OptionGrid({
     backgroundColor: palette.control,
     borderColor: palette.border,
   };
+  const [width, setWidth] = useState(Infinity);
+  const columnCount = getColumnCount(options.length, maxColumnCount, width);
   const cellWidth = `${Math.floor(10_000 / columnCount) / 100}%` as const;
   return (
-    <View style={styles.grid}>
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.grid}>
       {options.map((option) => {
         const isSelected = selection.includes(option);
         return (
@@ -75,7 +85,7 @@ export function OptionGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap" },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.xs },
   cell: { height: sizes.touchTarget, padding: spacing.xs / 2 },
   capsule: {
     flex: 1,

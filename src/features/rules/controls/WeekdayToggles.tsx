@@ -17,7 +17,7 @@ export function WeekdayToggles(props: WeekdayTogglesProps): ReactElement {
     <OptionGrid
       isFilled
       options={listWeekdays(locale.firstWeekday)}
-      columnCount={7}
+      maxColumnCount={7}
       getLabel={strings.conditions.shortWeekday}
       getAccessibilityLabel={strings.conditions.weekday}
       {...props}

@@ -49,7 +49,7 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
   const listMissingInputs = (rule: Rule) =>
     getRuleConditions(rule).flatMap(({ type }) => findMissingInput(type) ?? []);
   const getTitle = (rule: Rule): string =>
-    text.rule(
+    strings.rules.title(
       describeRuleBriefly(rule, format),
       findSource(sources, rule)?.name ?? strings.rules.source.missing,
     );
@@ -62,7 +62,7 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
     const [missingInput] = listMissingInputs(rule);
     if (lastReachableIndex >= 0 && index > lastReachableIndex) return text.unreachable;
     if (missingInput) return text.missingInputs[missingInput];
-    if (getStatus(rule) === "needsAccessibility") return text.needsAccessibility;
+    if (getStatus(rule) === "needsAccessibility") return strings.rules.needsAccessibility;
     return findSource(sources, rule)?.itemCount ? null : text.sourceEmpty;
   }
 

@@ -12,7 +12,7 @@ import { useSnackbar } from "../../../ui/useSnackbar";
 import type { SourceSummary } from "../../library/queries";
 import { createRuleDraft } from "../../rules/ruleDraft";
 import type { RuleSheetProps } from "../../rules/RuleSheet";
-import { assertRoomForRule, insertRule, setThemeRules } from "../themeDrafts";
+import { assertRoomForRule, getNewRuleIndex, insertRule, setThemeRules } from "../themeDrafts";
 
 const text = strings.themes.editor;
 
@@ -55,7 +55,7 @@ export function useRuleEditing(
 
   function saveRule(rule: Rule): void {
     if (isInDraft(rule)) setRules(draft.rules.map((old) => (old.id === rule.id ? rule : old)));
-    else insertion.run(rule, draft.rules.length);
+    else insertion.run(rule, getNewRuleIndex(draft, rule));
     setOpenRule(null);
   }
 

@@ -65,7 +65,7 @@ export function ThemeTrial({
               <>
                 <Icon name={getConditionIcon(rule.condition)} size={18} />
                 <Text variant="label" numberOfLines={2} style={styles.winnerText}>
-                  {strings.themes.editor.rule(describeRuleBriefly(rule, format), source.name)}
+                  {strings.rules.title(describeRuleBriefly(rule, format), source.name)}
                 </Text>
               </>
             )}
