@@ -9,7 +9,7 @@ import type { FakeContext } from "./context";
 import type { FakePermissions } from "./permissions";
 import type { FakeSystemWallpaper } from "./systemWallpaper";
 
-export const OWN_COMPONENT = "app.wallvane/app.wallvane.WallvaneWallpaperService";
+export const OWN_COMPONENT = "app.wallvane/app.wallvane.livewallpaper.OwnWallpaperService";
 
 export const SAMPLE_LIVE_WALLPAPERS = [
   { component: "com.example.aurora/.AuroraService", name: "Aurora", thumbnailUri: null },
@@ -25,8 +25,10 @@ export interface FakeLiveWallpapers {
     /** The component that the open system picker shows. */
     pickerComponent: string | null;
     pickerOpenCount: number;
-    /** False where the system forbids starting the picker, as from the background. */
+    /** False on a phone that has no picker. */
     canOpenPicker: boolean;
+    /** True where the app is in the background and the system drops its start of the picker. */
+    isPickerStartDropped: boolean;
     /** False where the accessibility service does not find the vendor's button. */
     canAutoConfirm: boolean;
     /** How long the accessibility service takes to confirm. */
@@ -56,11 +58,13 @@ export function createFakeLiveWallpapers(
     pickerComponent: null,
     pickerOpenCount: 0,
     canOpenPicker: true,
+    isPickerStartDropped: false,
     canAutoConfirm: true,
     confirmDelayMs: 0,
     notification: null,
   };
-  let cancelAutoConfirm = (): void => {};
+  /** Set while a confirmation is active. */
+  let cancelTimer: (() => void) | null = null;
 
   function isInstalled(component: string): boolean {
     return (
@@ -68,25 +72,43 @@ export function createFakeLiveWallpapers(
     );
   }
 
+  /** The picker closes itself if `component` is not installed. */
   function showPicker(component: string): void {
-    cancelAutoConfirm();
-    state.pickerComponent = component;
+    state.pickerComponent = isInstalled(component) ? component : null;
     state.pickerOpenCount += 1;
+  }
+
+  function cancelConfirmation(): void {
+    cancelTimer?.();
+    cancelTimer = null;
+  }
+
+  function finishConfirmation(): void {
+    if (!cancelTimer) return;
+    cancelConfirmation();
+    context.sendEvent({ type: "pickerClosed" });
   }
 
   function dismissPicker(isConfirmed: boolean): void {
     const component = state.pickerComponent;
     state.pickerComponent = null;
-    if (isConfirmed && component) wallpaper.show({ kind: "live", component }, "both");
+    if (!isConfirmed || !component) return;
+    wallpaper.show({ kind: "live", component }, "both");
+    finishConfirmation();
   }
 
-  function scheduleAutoConfirm(timeoutMs: number): void {
-    const isConfirmed = state.canAutoConfirm && !device.isLocked;
-    cancelAutoConfirm = scheduler.schedule({
+  /** A timeout delivers "pickerClosed" and leaves the picker open. */
+  function startConfirmation(timeoutMs: number): void {
+    const isConfirmed =
+      state.pickerComponent !== null &&
+      state.canAutoConfirm &&
+      permissions.isGranted("accessibility") &&
+      !device.isLocked;
+    cancelTimer = scheduler.schedule({
       dueAtMs: scheduler.getTime() + (isConfirmed ? state.confirmDelayMs : timeoutMs),
       run() {
-        dismissPicker(isConfirmed);
-        context.sendEvent({ type: "pickerClosed" });
+        if (isConfirmed) dismissPicker(true);
+        finishConfirmation();
       },
     });
   }
@@ -114,11 +136,11 @@ export function createFakeLiveWallpapers(
         }
       },
       async openPicker(component, confirmTimeoutMs) {
-        if (!state.canOpenPicker || !isInstalled(component)) return false;
-        showPicker(component);
-        if (confirmTimeoutMs !== null && permissions.isGranted("accessibility")) {
-          scheduleAutoConfirm(confirmTimeoutMs);
-        }
+        if (!state.canOpenPicker) return false;
+        cancelConfirmation();
+        if (!state.isPickerStartDropped) showPicker(component);
+        if (confirmTimeoutMs === null) return !state.isPickerStartDropped;
+        startConfirmation(confirmTimeoutMs);
         return true;
       },
       async showPickerNotification(component, text) {
