@@ -5,7 +5,7 @@ import { HelpScreen } from "../features/help/HelpScreen";
 import { HELP_TOPICS } from "../features/help/topics";
 
 export default function HelpRoute(): ReactElement {
-  const params = useLocalSearchParams<{ topic?: string }>();
+  const params = useLocalSearchParams<{ topic?: string; mode?: string }>();
   const topic = HELP_TOPICS.find((knownTopic) => knownTopic === params.topic) ?? "home";
-  return <HelpScreen topic={topic} />;
+  return <HelpScreen topic={topic} initialMode={params.mode === "video" ? "video" : "steps"} />;
 }

@@ -5,15 +5,15 @@ const topics = {
     cards: {
       upNext: {
         title: "See what's up next",
-        text: "The strip shows the coming wallpapers and when they arrive. The switch above it pauses all changes.",
+        text: "The strip shows the coming wallpapers and their times. The switch pauses all changes.",
       },
       skip: {
         title: "Skip it or keep it",
-        text: "Swipe the picture to go forward or back. The heart adds it to Favourites, and the crossed-out eye hides it.",
+        text: "Swipe the picture to go forward or back. The heart adds it to Favourites, and the eye hides it.",
       },
       changeNow: {
         title: "Change it from anywhere",
-        text: "Tap Change now. To do it with the app closed, edit your Quick Settings and add the Wallvane tile, or hold the app's icon.",
+        text: "Tap Change now. With the app closed, hold its icon, or add the Next wallpaper tile to Quick Settings.",
       },
       why: {
         title: "Why this wallpaper?",
@@ -41,13 +41,13 @@ const topics = {
         title: "Try it first",
         text: "Try shows a theme at any hour and in any weather, without touching your wallpaper.",
       },
-      activate: {
-        title: "Activate a theme",
-        text: "From then on it changes your wallpaper, even with the app closed. One theme is active at a time.",
-      },
       create: {
         title: "Make it yours",
         text: "Tap the plus to build a theme from your own pictures, or tap any theme to change its rules.",
+      },
+      activate: {
+        title: "Activate a theme",
+        text: "From then on it changes your wallpaper, even with the app closed. One theme is active at a time.",
       },
     },
   },

@@ -1,20 +1,23 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { strings } from "../../i18n";
-import { RowGroup } from "../../ui/Card";
-import { Row } from "../../ui/Row";
-import { Screen } from "../../ui/Screen";
+import { HelpSteps } from "./HelpSteps";
+import { HelpVideo } from "./HelpVideo";
 import type { HelpTopic } from "./topics";
+import { getTutorial } from "./tutorials";
 
-export function HelpScreen({ topic }: { topic: HelpTopic }): ReactElement {
-  const { title, cards } = strings.help.topics[topic];
-  return (
-    <Screen title={title} backIcon="close">
-      <RowGroup>
-        {Object.values(cards).map((card) => (
-          <Row key={card.title} title={card.title} subtitle={card.text} />
-        ))}
-      </RowGroup>
-    </Screen>
+export type HelpMode = "steps" | "video";
+
+interface HelpScreenProps {
+  topic: HelpTopic;
+  initialMode: HelpMode;
+}
+
+export function HelpScreen({ topic, initialMode }: HelpScreenProps): ReactElement {
+  const [mode, setMode] = useState(initialMode);
+  const tutorial = getTutorial(topic);
+  return mode === "video" ? (
+    <HelpVideo tutorial={tutorial} onShowSteps={() => setMode("steps")} />
+  ) : (
+    <HelpSteps tutorial={tutorial} onWatchVideo={() => setMode("video")} />
   );
 }

@@ -1,3 +1,5 @@
+import type { help } from "../../i18n/help";
+
 export const HELP_TOPICS = [
   "home",
   "history",
@@ -17,3 +19,6 @@ export const HELP_TOPICS = [
   "settings",
 ] as const;
 export type HelpTopic = (typeof HELP_TOPICS)[number];
+
+export type HelpCardId<Topic extends HelpTopic> = keyof (typeof help.topics)[Topic]["cards"] &
+  string;
