@@ -149,6 +149,11 @@ describe("after 30 days of random events and faults", () => {
            (SELECT count(*) FROM wallpapers WHERE category_id = categories.id)`,
       ),
     ).toEqual([]);
+    expect(
+      database.getAll(
+        "SELECT id FROM lists WHERE item_count <> (SELECT count(*) FROM list_items WHERE list_id = id)",
+      ),
+    ).toEqual([]);
   });
 
   it("has touched no original file", () => {

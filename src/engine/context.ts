@@ -1,4 +1,5 @@
 import type { EngineState } from "../domain/engineState";
+import type { Theme } from "../domain/theme";
 import { SECOND_MS } from "../domain/time";
 import type { AccelerationSample, TriggerServiceConfig } from "../services/background";
 import { withTimeout } from "../services/clock";
@@ -20,12 +21,16 @@ export interface EngineDependencies {
 
 /** Lost with the process, at no cost to correctness. */
 export interface EngineMemory {
+  /** Undefined until it is read, and again after each edit of a theme. */
+  activeTheme?: Theme | null;
   isChanging: boolean;
   recentAccelerationSamples: AccelerationSample[];
   cancelCheckTimer?: () => void;
   /** The last values that the system accepted; undefined until the first call. */
   triggerServiceConfigJson?: string;
   isMediaWatchEnabled?: boolean;
+  /** When every rule was last prerendered; undefined after an edit of the setup. */
+  fullPrerenderAtMs?: number;
   /** Renders in progress and recent decode failures, by render key. */
   activeRenders: Map<string, Promise<string>>;
   decodeFailureTimesMs: Map<string, number>;

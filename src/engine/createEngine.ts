@@ -53,11 +53,14 @@ export function createEngine(dependencies: EngineDependencies): Engine {
   }
 
   context.storage.changes.subscribe((topics) => {
+    if (topics.includes("themes")) context.memory.activeTheme = undefined;
     // Every rescan emits "directories" for its scan time, which calls for no check.
     const isSetupChanged =
       topics.some((topic) => SETUP_TOPICS.includes(topic)) ||
       (topics.includes("directories") && isRescanPlanOutdated(context));
-    if (isSetupChanged) runner.enqueueEvent({ type: "setupChanged" });
+    if (!isSetupChanged) return;
+    context.memory.fullPrerenderAtMs = undefined;
+    runner.enqueueEvent({ type: "setupChanged" });
   });
 
   return {

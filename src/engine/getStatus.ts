@@ -1,6 +1,6 @@
 import { getEarliestTime } from "../domain/time";
-import { hasWallpaperKind } from "../storage/picks";
-import { getActiveTheme } from "../storage/themes";
+import { hasThemeWallpaperKind } from "../storage/picks";
+import { getCachedActiveTheme } from "./activeTheme";
 import { getWallpaper } from "../storage/wallpapers";
 import { isHeldBack } from "./background/alarmLateness";
 import { getAppliedComponent } from "./changes/pendingChange";
@@ -17,7 +17,7 @@ export async function getStatus(context: EngineContext): Promise<EngineStatus> {
     state.isOwnServiceExpected &&
     (await getAppliedComponent(context)) !== services.liveWallpapers.ownComponent;
 
-  const activeTheme = getActiveTheme(database);
+  const activeTheme = getCachedActiveTheme(context);
   const rules = activeTheme?.rules ?? [];
   const { history, shown, alarms, pendingChange } = state;
   const currentChange = history.at(-1);
@@ -40,7 +40,9 @@ export async function getStatus(context: EngineContext): Promise<EngineStatus> {
     hasPrevious: findPreviousChange(context) !== undefined,
     isChanging: memory.isChanging,
     isAccessibilityMissing:
-      !hasAccessibility && rules.some((rule) => hasWallpaperKind(database, rule, "live")),
+      !hasAccessibility &&
+      activeTheme !== null &&
+      hasThemeWallpaperKind(database, activeTheme.id, "live"),
     isOwnServiceReplaced,
     isTriggerServiceRefused: state.isTriggerServiceRefused,
     isHeldBack: isHeldBack(state),

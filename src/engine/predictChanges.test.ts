@@ -6,7 +6,7 @@ import {
   startTimeArbitrary,
   timeZoneArbitrary,
 } from "../../test/support/clockArbitraries";
-import { createEngineTest } from "../../test/support/engineTest";
+import { createEngineTest, createIntervalRule } from "../../test/support/engineTest";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from "../domain/time";
 
 const PARIS = { manualLat: 48.86, manualLon: 2.35 };
@@ -80,4 +80,15 @@ it("names the trigger and the next picture of an unlock theme", async () => {
   await test.phone.sendEvent({ type: "unlock" });
   expect(prediction).toMatchObject({ atMs: null, cause: "unlock" });
   expect(await test.getShownIds()).toEqual([prediction?.wallpaper.id]);
+});
+
+it("starts with the retry of a failed change", async () => {
+  const test = await createEngineTest({ a: 3 });
+  await test.activate([createIntervalRule("a", 15)]);
+  test.phone.wallpaper.state.faults.push("throw");
+  await test.phone.advanceBy(15 * MINUTE_MS);
+  expect(await test.runtime.engine.predictChanges(2)).toMatchObject([
+    { atMs: Date.parse("2027-05-03T08:16:00Z"), cause: "retry", wallpaper: { id: "a-0" } },
+    { atMs: Date.parse("2027-05-03T08:30:00Z"), cause: "interval", wallpaper: { id: "a-1" } },
+  ]);
 });

@@ -5,7 +5,7 @@ import type { Wallpaper } from "../domain/wallpaper";
 import { findForecastEntry, type ForecastEntry, SNAPSHOT_MAX_AGE_MS } from "../domain/weather";
 import { listNextWallpapers } from "../storage/picks";
 import type { EngineContext } from "./context";
-import { getRunningTheme } from "./getRunningTheme";
+import { getRunningTheme } from "./activeTheme";
 import { advanceRule } from "./rules/advanceRule";
 import { getNextBoundary } from "./rules/boundaries";
 import { getLocalSnapshot } from "./rules/readConditions";
@@ -68,7 +68,7 @@ function predictTimedChanges(
   const horizonMs = forecastTimesMs.at(-1) ?? Infinity;
   const picks = createPickSimulator(input, maxCount);
   const changes: UpcomingChange[] = [];
-  let { currentRule } = context.state;
+  let { currentRule, retry } = context.state;
   let shownId = context.state.history.at(-1)?.wallpaperId;
   let timeMs = readings.nowMs;
 
@@ -78,6 +78,7 @@ function predictTimedChanges(
     const atMs = getEarliestTime([
       getNextBoundary(theme.rules, timeMs, readings.location),
       canIntervalChange ? currentRule?.interval?.dueAtMs : null,
+      retry?.atMs,
       forecastTimesMs.find((forecastMs) => forecastMs > timeMs),
     ]);
     if (atMs === null || atMs > horizonMs) break;
@@ -90,11 +91,13 @@ function predictTimedChanges(
     });
     const advance = nextRule && advanceRule(currentRule, nextRule, theme.target, timeMs);
     currentRule = advance?.currentRule ?? null;
-    if (!nextRule || !advance?.cause) continue;
+    const cause = advance?.cause ?? (retry && retry.atMs <= timeMs ? "retry" : null);
+    if (cause || !nextRule) retry = null;
+    if (!nextRule || !cause) continue;
     const wallpaper = picks.takeNext(nextRule);
     if (!wallpaper || wallpaper.id === shownId) continue;
     shownId = wallpaper.id;
-    changes.push({ atMs: timeMs, cause: advance.cause, rule: nextRule, wallpaper });
+    changes.push({ atMs: timeMs, cause, rule: nextRule, wallpaper });
   }
   return changes;
 }
@@ -130,7 +133,7 @@ export async function predictChanges(
   context: EngineContext,
   maxCount: number,
 ): Promise<UpcomingChange[]> {
-  const theme = getRunningTheme(context.storage);
+  const theme = getRunningTheme(context);
   if (!theme) return [];
   const input = await readSelectionInput(context);
   const timedChanges = predictTimedChanges(context, theme, input, maxCount);

@@ -1,6 +1,6 @@
 import type { ChangeCause } from "../domain/changeLog";
 import { isUnconditional, type Rule, type Theme } from "../domain/theme";
-import { getActiveTheme } from "../storage/themes";
+import { getCachedActiveTheme } from "./activeTheme";
 import { getDebounceEndTime } from "./background/debounce";
 import type { CheckOutcome } from "./background/getAlarmTimes";
 import { refreshReadings } from "./background/refreshReadings";
@@ -117,7 +117,7 @@ export async function runCheck(
   // This can take seconds, so the theme and the master switch are read after it.
   await refreshReadings(context, request);
 
-  const theme = getActiveTheme(storage.database);
+  const theme = getCachedActiveTheme(context);
   const themeId = theme?.id ?? null;
   if (themeId !== state.themeId) await resetThemeState(context, themeId);
   if (!theme || !(storage.settings.get().masterOn || isTap(request.trigger))) {

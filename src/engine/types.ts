@@ -87,7 +87,7 @@ export interface EngineStatus {
 export interface UpcomingChange {
   /** Null for a change that waits for `cause` instead of the clock. */
   atMs: number | null;
-  cause: "rule" | "interval" | "unlock" | "shake";
+  cause: "rule" | "interval" | "retry" | "unlock" | "shake";
   rule: Rule;
   wallpaper: Wallpaper;
 }

@@ -23,7 +23,7 @@ export function listLists(database: Database): ListSummary[] {
   // Subtracting the few hidden wallpapers avoids a join for every item of a long list.
   return database.getAll(
     `SELECT id, name, mode,
-       (SELECT count(*) FROM list_items WHERE list_id = lists.id) - (
+       item_count - (
          SELECT count(*) FROM categories
          CROSS JOIN wallpapers ON category_id = categories.id AND hidden = 1
          CROSS JOIN list_items ON wallpaper_id = wallpapers.id AND list_id = lists.id

@@ -48,11 +48,12 @@ export function linkWallpaperFiles(database: Database, links: readonly FileLink[
   if (links.length === 0) return;
   database.transact(["wallpapers", "lists"], () =>
     database.run(
-      `UPDATE OR IGNORE wallpapers
+      `WITH links AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+       UPDATE OR IGNORE wallpapers
        SET uri = value ->> 'uri', thumb_uri = value ->> 'thumbUri', width = value ->> 'width',
          height = value ->> 'height', original = value ->> 'original',
          watched_directory_id = value ->> 'watchedDirectoryId', missing = 0
-       FROM json_each(?) WHERE wallpapers.id = value ->> 'id'`,
+       FROM links WHERE wallpapers.id = value ->> 'id'`,
       [JSON.stringify(links)],
     ),
   );

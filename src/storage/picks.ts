@@ -153,3 +153,22 @@ export function hasWallpaperKind(
   );
   return row !== null;
 }
+
+/** As `hasWallpaperKind`, for all sources of a theme in one statement. */
+export function hasThemeWallpaperKind(
+  database: Database,
+  themeId: string,
+  kind: Exclude<WallpaperKind, "static">,
+): boolean {
+  const row = database.getFirst(
+    `SELECT 1 FROM wallpapers INDEXED BY wallpapers_by_kind
+     WHERE kind <> 'static' AND kind = ?2 AND ${IS_PICKABLE} AND (
+       category_id IN (SELECT category_id FROM rules WHERE theme_id = ?1)
+       OR EXISTS (
+         SELECT 1 FROM list_items WHERE wallpaper_id = wallpapers.id
+         AND list_id IN (SELECT list_id FROM rules WHERE theme_id = ?1)))
+     LIMIT 1`,
+    [themeId, kind],
+  );
+  return row !== null;
+}

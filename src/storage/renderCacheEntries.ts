@@ -25,15 +25,14 @@ export function saveRenderEntry(
   );
 }
 
-/** Returns the least recently used entries that do not fit in `maxByteSize`. */
-export function listExcessRenderEntries(
+/** Returns the least recently used entry if the cache exceeds `maxByteSize`, else null. */
+export function findExcessRenderEntry(
   database: Database,
   maxByteSize: number,
-): { renderKey: string; fileName: string }[] {
-  return database.getAll(
-    `SELECT render_key AS renderKey, file_name AS fileName
-     FROM (SELECT *, sum(byte_size) OVER (ORDER BY use_sequence DESC) AS total FROM render_cache)
-     WHERE total > ?`,
+): { renderKey: string; fileName: string } | null {
+  return database.getFirst(
+    `SELECT render_key AS renderKey, file_name AS fileName FROM render_cache
+     WHERE (SELECT total(byte_size) FROM render_cache) > ? ORDER BY use_sequence LIMIT 1`,
     [maxByteSize],
   );
 }

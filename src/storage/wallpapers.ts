@@ -20,9 +20,11 @@ export function countWallpapers(database: Database): number {
 
 /** Inserts in one statement, skips known IDs and URIs, and returns the inserted count. */
 export function insertWallpapers(database: Database, wallpapers: readonly Wallpaper[]): number {
+  // json_each serializes `value` again for each use, so the rows are materialized first.
   return database.transact(["wallpapers", "categories"], () =>
     database.run(
-      `INSERT INTO wallpapers (id, kind, origin, category_id, title, uri, live_component, thumb_uri,
+      `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+       INSERT INTO wallpapers (id, kind, origin, category_id, title, uri, live_component, thumb_uri,
          width, height, hidden, missing, effects, parent_id, original, watched_directory_id,
          created_at)
        SELECT value ->> 'id', value ->> 'kind', value ->> 'origin', value ->> 'categoryId',
@@ -30,7 +32,7 @@ export function insertWallpapers(database: Database, wallpapers: readonly Wallpa
          value ->> 'width', value ->> 'height', value ->> 'hidden', value ->> 'missing',
          value ->> 'effects', value ->> 'parentId', value ->> 'original',
          value ->> 'watchedDirectoryId', value ->> 'createdAt'
-       FROM json_each(?) WHERE true
+       FROM new_rows WHERE true
        ON CONFLICT DO NOTHING`,
       [JSON.stringify(wallpapers)],
     ),

@@ -1,31 +1,33 @@
-import type { Rule, Theme } from "../../domain/theme";
+import type { Rule } from "../../domain/theme";
 import { getThemeNeeds } from "../../domain/themeNeeds";
+import { HOUR_MS } from "../../domain/time";
+import { getRunningTheme } from "../activeTheme";
 import { pickWallpaper } from "../changes/pickWallpaper";
 import type { EngineContext } from "../context";
-import { getRunningTheme } from "../getRunningTheme";
 import { getNextBoundary } from "../rules/boundaries";
 import { createPickQuery, selectRule, type SelectionInput } from "../rules/selectRule";
 
 /** Keeps the prerendered files well inside the render cache. */
 const MAX_PRERENDERED_RULE_COUNT = 10;
+/** A rule that is not current keeps its next item, so only a lost file calls for a repeat. */
+const FULL_PRERENDER_INTERVAL_MS = HOUR_MS;
 
-/** The current rule, the rule at the next boundary, and any that the clock cannot foretell. */
-function listLikelyRules({ rules }: Theme, input: SelectionInput): Rule[] {
+/** The rule that matches now, and the one at the next boundary. */
+function listPredictableRules(rules: readonly Rule[], input: SelectionInput): Rule[] {
   const { nowMs, location } = input.readings;
-  const boundaryMs = getNextBoundary(rules, nowMs, location);
-  const unpredictableRules = rules.filter((rule) => {
-    const needs = getThemeNeeds([{ ...rule, triggers: [] }]);
-    return needs.weather || needs.triggerService;
-  });
-  const likelyRules = [
-    selectRule(rules, input),
-    boundaryMs === null
-      ? null
-      : selectRule(rules, { ...input, readings: { ...input.readings, nowMs: boundaryMs } }),
-    // When an unpredictable rule stops matching, any other rule can follow it.
-    ...(unpredictableRules.length > 0 ? rules : []),
-  ].filter((rule) => rule !== null);
-  return [...new Set(likelyRules)].slice(0, MAX_PRERENDERED_RULE_COUNT);
+  const timesMs = [nowMs, getNextBoundary(rules, nowMs, location)];
+  return timesMs
+    .filter((timeMs) => timeMs !== null)
+    .map((timeMs) =>
+      selectRule(rules, { ...input, readings: { ...input.readings, nowMs: timeMs } }),
+    )
+    .filter((rule) => rule !== null);
+}
+
+/** With a weather or sensor condition, any rule can be the next to match. */
+function hasUnpredictableCondition(rules: readonly Rule[]): boolean {
+  const needs = getThemeNeeds(rules.map((rule) => ({ ...rule, triggers: [] })));
+  return needs.weather || needs.triggerService;
 }
 
 /** Renders the coming wallpapers into the cache, so that their changes wait for no decode. */
@@ -33,9 +35,17 @@ export async function prerenderNextWallpapers(
   context: EngineContext,
   input: SelectionInput,
 ): Promise<void> {
-  const theme = getRunningTheme(context.storage);
-  if (!theme) return;
-  for (const rule of listLikelyRules(theme, input)) {
+  const { memory } = context;
+  const rules = getRunningTheme(context)?.rules ?? [];
+  const { nowMs } = input.readings;
+  const likelyRules = listPredictableRules(rules, input);
+
+  const elapsedMs = Math.abs(nowMs - (memory.fullPrerenderAtMs ?? -Infinity));
+  if (elapsedMs >= FULL_PRERENDER_INTERVAL_MS && hasUnpredictableCondition(rules)) {
+    memory.fullPrerenderAtMs = nowMs;
+    likelyRules.push(...rules);
+  }
+  for (const rule of [...new Set(likelyRules)].slice(0, MAX_PRERENDERED_RULE_COUNT)) {
     await pickWallpaper(context, createPickQuery(rule, input));
   }
 }

@@ -2,7 +2,7 @@ import { getThemeNeeds } from "../../domain/themeNeeds";
 import { SECOND_MS } from "../../domain/time";
 import { logFailure } from "../../services/logger";
 import type { Unsubscribe } from "../../services/phone";
-import { getActiveTheme } from "../../storage/themes";
+import { getCachedActiveTheme } from "../activeTheme";
 import { type CheckRequest, isTap } from "../checkRequest";
 import { awaitService, type EngineContext } from "../context";
 import { getPhoneState } from "../rules/readConditions";
@@ -34,7 +34,7 @@ export async function refreshReadings(
 ): Promise<void> {
   const { state, storage } = context;
   if (!storage.settings.get().masterOn && !isTap(trigger)) return;
-  const needs = getThemeNeeds(getActiveTheme(storage.database)?.rules ?? []);
+  const needs = getThemeNeeds(getCachedActiveTheme(context)?.rules ?? []);
 
   const isLightDue = isUserWaiting && (state.lux === null || trigger === "activation");
   if (needs.lightSensor && isLightDue && (await getPhoneState(context)).isScreenOn) {

@@ -1,7 +1,7 @@
 import { getEarliestTime } from "../../domain/time";
 import { logFailure } from "../../services/logger";
 import { awaitService, type EngineContext } from "../context";
-import { getRunningTheme } from "../getRunningTheme";
+import { getRunningTheme } from "../activeTheme";
 import { syncMediaWatch } from "./directoryRescans";
 import { type CheckOutcome, getAlarmTimes } from "./getAlarmTimes";
 import { syncTriggerService } from "./syncTriggerService";
@@ -12,8 +12,8 @@ export async function scheduleNextCheck(
   outcome: CheckOutcome,
   onTimer: () => void,
 ): Promise<void> {
-  const { state, memory, storage, services } = context;
-  const theme = getRunningTheme(storage);
+  const { state, memory, services } = context;
+  const theme = getRunningTheme(context);
   const times = getAlarmTimes(context, theme, outcome);
   state.alarms = times;
 

@@ -115,3 +115,15 @@ it("counts the 60 s of a motion rule from the last sample above its threshold", 
   await test.phone.advanceBy(5 * MINUTE_MS);
   expect(await test.getLogTimes()).toEqual(["08:00:00", "08:01:00", "08:02:00"]);
 });
+
+it("waits for no decode when a sensor switches rules", async () => {
+  const { phone, activate } = await createEngineTest({ on: 5, off: 5 });
+  const condition: Condition = { type: "charging", params: { charging: true } };
+  await activate([{ sourceId: "on", condition }, { sourceId: "off" }]);
+  const initialCount = phone.getBlockingDecodeCount();
+  for (const isCharging of [true, false, true, false]) {
+    await phone.advanceBy(MINUTE_MS);
+    await phone.setCharging(isCharging);
+  }
+  expect(phone.getBlockingDecodeCount()).toBe(initialCount);
+});

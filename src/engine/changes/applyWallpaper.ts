@@ -2,8 +2,8 @@ import type { ChangeRequest } from "../../domain/engineState";
 import type { Target } from "../../domain/fields";
 import { SECOND_MS } from "../../domain/time";
 import type { OwnWallpaperContent } from "../../services/wallpapers";
-import { hasWallpaperKind } from "../../storage/picks";
-import { getActiveTheme } from "../../storage/themes";
+import { hasThemeWallpaperKind } from "../../storage/picks";
+import { getCachedActiveTheme } from "../activeTheme";
 import { awaitService, type EngineContext } from "../context";
 import type { ChangeResult } from "../types";
 import { chooseRoute } from "./chooseRoute";
@@ -18,9 +18,9 @@ import { ChangeError, getSystemIds, getTargetScreens, recordSuccess } from "./re
 
 const WRITE_TIMEOUT_MS = 30 * SECOND_MS;
 
-function hasVideoInActiveTheme({ storage: { database } }: EngineContext): boolean {
-  const rules = getActiveTheme(database)?.rules ?? [];
-  return rules.some((rule) => hasWallpaperKind(database, rule, "video"));
+function hasVideoInActiveTheme(context: EngineContext): boolean {
+  const theme = getCachedActiveTheme(context);
+  return theme !== null && hasThemeWallpaperKind(context.storage.database, theme.id, "video");
 }
 
 async function isAlreadyShown(

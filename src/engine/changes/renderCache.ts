@@ -12,7 +12,7 @@ import { logFailure } from "../../services/logger";
 import { getAppDirectories } from "../../storage/paths";
 import {
   deleteRenderEntry,
-  listExcessRenderEntries,
+  findExcessRenderEntry,
   saveRenderEntry,
   touchRenderEntry,
 } from "../../storage/renderCacheEntries";
@@ -35,6 +35,15 @@ interface RenderJob {
   effects: EffectSet | null;
 }
 
+async function evictExcessRenders({ services, storage }: EngineContext): Promise<void> {
+  for (;;) {
+    const entry = findExcessRenderEntry(storage.database, MAX_RENDER_CACHE_BYTE_SIZE);
+    if (!entry) return;
+    await services.files.remove(getAppDirectories(services.files).renderCache + entry.fileName);
+    deleteRenderEntry(storage.database, entry.renderKey);
+  }
+}
+
 async function loadOrRender(context: EngineContext, job: RenderJob): Promise<string> {
   const { files } = context.services;
   const { database } = context.storage;
@@ -47,16 +56,14 @@ async function loadOrRender(context: EngineContext, job: RenderJob): Promise<str
   const bytes = await renderWallpaper(context.services, job.wallpaper, job.screenSize, job.effects);
   // The row precedes the file and the file arrives by a move, so a crash leaves no partial file.
   saveRenderEntry(database, job.renderKey, fileName, bytes.length);
-  for (const entry of listExcessRenderEntries(database, MAX_RENDER_CACHE_BYTE_SIZE)) {
-    await files.remove(directories.renderCache + entry.fileName);
-    deleteRenderEntry(database, entry.renderKey);
-  }
+  await evictExcessRenders(context);
   const temporaryUri = directories.temporary + fileName;
   try {
     await files.write(temporaryUri, bytes);
     await files.move(temporaryUri, uri);
-  } finally {
+  } catch (cause) {
     await files.remove(temporaryUri);
+    throw cause;
   }
   return uri;
 }

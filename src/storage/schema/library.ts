@@ -100,6 +100,7 @@ CREATE TABLE lists (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL,
   mode TEXT NOT NULL,
+  item_count INTEGER NOT NULL DEFAULT 0,
   cursor INTEGER NOT NULL DEFAULT 0,
   cursor_wallpaper_id TEXT,
   last_wallpaper_id TEXT,
@@ -117,4 +118,11 @@ CREATE TABLE list_items (
 ) WITHOUT ROWID;
 CREATE INDEX list_items_by_position ON list_items (list_id, position);
 CREATE INDEX list_items_by_shuffle ON list_items (list_id, shuffle_cycle, shuffle_key);
+
+CREATE TRIGGER count_inserted_list_item AFTER INSERT ON list_items BEGIN
+  UPDATE lists SET item_count = item_count + 1 WHERE id = new.list_id;
+END;
+CREATE TRIGGER count_deleted_list_item AFTER DELETE ON list_items BEGIN
+  UPDATE lists SET item_count = item_count - 1 WHERE id = old.list_id;
+END;
 `;
