@@ -20,7 +20,7 @@ export const addWizard = {
   photosSubtitle: (count: number): string => `${formatQuantity(count, "photo")} chosen`,
   addMore: "Choose more",
   removePhoto: (name: string): string => `Leave out ${name}`,
-  photosNote: "Wallvane keeps its own copy. Your originals stay as they are.",
+  photosNote: "Wallvane keeps a copy. Your originals aren't touched.",
 
   directoryTitle: "Your folder",
   directoryContent: (fileCount: number, subdirectoryCount: number): string =>

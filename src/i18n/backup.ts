@@ -63,6 +63,7 @@ export const backup = {
     photo: "Allow access to photos, or add it again",
     file: "Grant access to its folder",
     edited: "Returns with the picture it was made from",
+    copyOfOriginal: "Allow access to photos, to make it again from its original",
     parentless: "The picture it was made from had been deleted",
     video: "Allow access to photos, or add the video again",
     live: "Install it on this phone",

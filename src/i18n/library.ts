@@ -19,7 +19,7 @@ export const library = {
     `${count.toLocaleString("en")} already in your Library`,
   kinds,
   addWallpapers: "Add wallpapers",
-  watchedFolders: "Watched folders",
+  directories: "Watched folders",
   saveFailed: "Couldn't save that change. Try again.",
   storageFull: "Your phone is out of space. Free some up, then try again.",
   libraryFull: `Your library is full: it holds ${formatWallpaperCount(MAX_WALLPAPER_COUNT)}. Delete some first.`,

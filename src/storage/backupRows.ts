@@ -46,7 +46,7 @@ export interface WallpaperIdentity {
 }
 
 export function listWallpaperIdentities(database: Database): WallpaperIdentity[] {
-  const isPickedPhoto = "kind = 'static' AND watched_directory_id IS NULL";
+  const isPickedPhoto = "origin = 'user' AND kind = 'static' AND watched_directory_id IS NULL";
   return database.getAll(
     `SELECT id, uri, iif(${isPickedPhoto}, original ->> 'name', NULL) AS name,
        iif(${isPickedPhoto}, original ->> 'byteSize', NULL) AS byteSize

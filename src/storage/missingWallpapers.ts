@@ -6,7 +6,7 @@ import { toWallpaper, WALLPAPER_COLUMNS, type WallpaperRow } from "./wallpaperRo
 export interface MissingWallpaper {
   id: string;
   name: string;
-  type: "photo" | "file" | "edited" | "parentless" | "video" | "live";
+  type: "photo" | "file" | "edited" | "copyOfOriginal" | "parentless" | "video" | "live";
 }
 
 const IS_MISSING = "missing = 1 AND origin <> 'bundled'";
@@ -18,10 +18,11 @@ export function countMissingWallpapers(database: Database): number {
 
 export function listMissingWallpapers(database: Database): MissingWallpaper[] {
   return database.getAll(
-    `SELECT id, coalesce(original ->> 'name', title) AS name,
+    `SELECT id, iif(origin = 'edited', title, coalesce(original ->> 'name', title)) AS name,
        CASE
          WHEN kind <> 'static' THEN kind
-         WHEN origin = 'edited' THEN iif(parent_id IS NULL, 'parentless', 'edited')
+         WHEN origin = 'edited' AND parent_id IS NOT NULL THEN 'edited'
+         WHEN origin = 'edited' THEN iif(original IS NULL, 'parentless', 'copyOfOriginal')
          WHEN watched_directory_id IS NOT NULL THEN 'file'
          ELSE 'photo'
        END AS type

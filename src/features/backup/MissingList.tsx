@@ -24,6 +24,7 @@ const TYPE_ICONS: Record<MissingWallpaper["type"], IconName> = {
   photo: "image",
   file: "folder",
   edited: "tune",
+  copyOfOriginal: "tune",
   parentless: "tune",
   video: "movie",
   live: "motion_photos_on",
@@ -77,7 +78,7 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
         {text.missingMessage}
       </Text>
       <View style={styles.buttons}>
-        {hasType("photo", "video") && (
+        {hasType("photo", "copyOfOriginal", "video") && (
           <Button
             isCompact
             variant="tonal"

@@ -56,6 +56,8 @@ const wallpaperEntrySchema = z.discriminatedUnion("type", [
     title: z.string(),
     parentId: safeIdSchema.nullable(),
     effects: effectSetSchema.nullable(),
+    /** The gallery file of the parent, if that is the user's own unedited photo. */
+    original: originalReferenceSchema.nullable(),
   }),
   z.object({
     type: z.literal("video"),

@@ -1,5 +1,6 @@
 import { NEUTRAL_EFFECTS } from "../../domain/effects";
 import type { Wallpaper } from "../../domain/wallpaper";
+import type { ImageSource } from "../../render/decodeImage";
 import { logFailure } from "../../services/logger";
 import { listRedrawableCopies } from "../../storage/missingWallpapers";
 import { getAppDirectories } from "../../storage/paths";
@@ -9,10 +10,13 @@ import { writeEditedImage } from "../effects/saveEditedCopy";
 import { type MediaContext, runExclusively } from "../media/mediaContext";
 import { withMediaJournal } from "../media/mediaJournal";
 
-async function redrawCopy(context: MediaContext, copy: Wallpaper): Promise<void> {
+/** Gives a missing edited copy its file, drawn from `source` with the copy's effects. */
+export async function redrawCopy(
+  context: MediaContext,
+  copy: Wallpaper,
+  source: ImageSource,
+): Promise<void> {
   const { services, storage } = context;
-  const parent = copy.parentId === null ? null : getWallpaper(storage.database, copy.parentId);
-  if (parent?.kind !== "static") return;
   const fileName = `${copy.id}.jpg`;
   const uri = getAppDirectories(services.files).media + fileName;
   const link = { ...copy, uri, thumbUri: uri };
@@ -22,22 +26,23 @@ async function redrawCopy(context: MediaContext, copy: Wallpaper): Promise<void>
     return;
   }
   await withMediaJournal(context, [fileName], async () => {
-    const size = await writeEditedImage(services, parent, copy.effects ?? NEUTRAL_EFFECTS, uri);
+    const size = await writeEditedImage(services, source, copy.effects ?? NEUTRAL_EFFECTS, uri);
     linkWallpaperFiles(storage.database, [{ ...link, ...size }]);
   });
 }
 
 /** Draws each missing edited copy whose parent has its file, copies of copies included. */
 export async function redrawCopies(context: MediaContext): Promise<void> {
+  const { database } = context.storage;
   const attemptedIds = new Set<string>();
   for (;;) {
-    const copies = listRedrawableCopies(context.storage.database).filter(
-      ({ id }) => !attemptedIds.has(id),
-    );
+    const copies = listRedrawableCopies(database).filter(({ id }) => !attemptedIds.has(id));
     if (copies.length === 0) return;
     for (const copy of copies) {
       attemptedIds.add(copy.id);
-      await redrawCopy(context, copy).catch((cause: unknown) =>
+      const parent = getWallpaper(database, copy.parentId ?? "");
+      if (parent?.kind !== "static") continue;
+      await redrawCopy(context, copy, parent).catch((cause: unknown) =>
         logFailure(`Cannot redraw wallpaper ${copy.id}`, cause),
       );
     }

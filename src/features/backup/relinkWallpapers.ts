@@ -19,7 +19,7 @@ import { inspectImages } from "../media/inspectImages";
 import { type MediaContext, runExclusively } from "../media/mediaContext";
 import { withMediaJournal } from "../media/mediaJournal";
 import { writeClipFiles } from "../video/saveVideoWallpaper";
-import { redrawCopies } from "./redrawCopies";
+import { redrawCopies, redrawCopy } from "./redrawCopies";
 
 const LOOKUP_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -38,6 +38,8 @@ async function findOriginal(
 }
 
 async function relinkPhoto(context: MediaContext, photo: Wallpaper): Promise<void> {
+  // An edited copy that has a parent is redrawn from it afterwards.
+  if (photo.parentId !== null) return;
   const sourceUri = await findOriginal(context, photo);
   if (sourceUri === null) return;
   const source = { uri: sourceUri, byteSize: photo.original?.byteSize ?? 0 };
@@ -45,6 +47,10 @@ async function relinkPhoto(context: MediaContext, photo: Wallpaper): Promise<voi
   if (!inspection?.header) return;
 
   const { width, height } = inspection.header;
+  if (photo.origin === "edited") {
+    await redrawCopy(context, photo, { uri: sourceUri, width, height });
+    return;
+  }
   const fileName = getCopyName(photo.id, inspection.header);
   const uri = getMediaUri(context, fileName);
   await withMediaJournal(context, [fileName], async () => {

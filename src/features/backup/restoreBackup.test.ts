@@ -133,6 +133,28 @@ describe("picked photos", () => {
 
     expect(app.phone.disk.get(readWallpaper(id).uri)?.bytes).toEqual(expectedBytes);
   });
+
+  test("that were deleted have their edited copies redrawn from the gallery", async () => {
+    const parent = readWallpaper(listOwnWallpapers(app.runtime)[0]?.id);
+    const { id, uri } = await saveEditedCopy(app.runtime, parent, GRAYSCALE);
+    const expectedBytes = app.phone.disk.get(uri)?.bytes;
+    await deleteWallpapers(app.runtime, [parent.id]);
+
+    await reinstallAndRestore(grantMedia);
+
+    expect(app.phone.disk.get(readWallpaper(id).uri)?.bytes).toEqual(expectedBytes);
+  });
+
+  test("are not mistaken for an edited copy of the same original", async () => {
+    const backup = takeBackup(app.runtime);
+    const parent = readWallpaper(listOwnWallpapers(app.runtime)[0]?.id);
+    await saveEditedCopy(app.runtime, parent, GRAYSCALE);
+    await deleteWallpapers(app.runtime, [parent.id]);
+
+    await restoreBackup(app.runtime, backup);
+
+    expect(listItemTitles("holiday")).toEqual(["b", "a"]);
+  });
 });
 
 describe("a directory", () => {

@@ -41,7 +41,7 @@ export function toEntry(
   }
   if (wallpaper.origin === "edited") {
     const { parentId, effects } = wallpaper;
-    return { type: "edited", ...imageFields, title, parentId, effects };
+    return { type: "edited", ...imageFields, title, parentId, effects, original };
   }
   if (wallpaper.watchedDirectoryId !== null) {
     return {
@@ -85,6 +85,7 @@ function getTypeFields(entry: WallpaperEntry): Partial<Wallpaper> & Pick<Wallpap
         title: entry.title,
         parentId: entry.parentId,
         effects: entry.effects,
+        original: entry.original,
       };
     case "video":
       return { kind: "video", title: entry.title, original: entry.original };

@@ -52,8 +52,7 @@ export function DetailActions({
   const setNow = useSetNow();
   const listAddition = useAction(useAddToList(), text.addToListFailed);
   const editing = useAction(async () => {
-    if (await requireProFor([wallpaper.id]))
-      router.push(`/edit/${encodeURIComponent(wallpaper.id)}`);
+    if (await requireProFor([wallpaper.id])) router.push(`/edit/${wallpaper.id}`);
   }, text.editFailed);
   const deletion = useAction(async () => {
     if (await deleteWallpapers([wallpaper.id])) onDeleted();

@@ -26,8 +26,9 @@ export function WallpaperPicture({
 }: WallpaperPictureProps): ReactElement {
   // The matte waits for the picture, so that the screen does not flash white.
   const [isLoaded, setIsLoaded] = useState(false);
-  if (wallpaper.kind === "video")
+  if (wallpaper.kind === "video") {
     return <VideoPreview wallpaper={wallpaper} isPlaying={isPlaying} />;
+  }
 
   const isLive = wallpaper.kind === "live";
   if (isLive && !wallpaper.thumbUri) return <SkyGradient style={styles.picture} />;

@@ -67,6 +67,8 @@ export async function saveEditedCopy(
       ...size,
       effects,
       parentId: parent.id,
+      // A restore redraws the copy from this file if the parent has been deleted by then.
+      original: parent.origin === "user" ? parent.original : null,
       createdAt: toIsoString(services.clock.now()),
     });
     insertWallpapers(database, [copy]);

@@ -111,7 +111,7 @@ function LoadedLibraryScreen({ categories, category }: LoadedCategories): ReactE
             />
             <IconButton
               icon="folder"
-              label={text.watchedFolders}
+              label={text.directories}
               onPress={() => router.push("/folders")}
             />
             <HelpButton topic="library" />

@@ -11,10 +11,10 @@ import { getScrimColor, radius, spacing, wallpaperPalette } from "../../ui/token
 import { Touchable } from "../../ui/Touchable";
 import { getAbsence, KIND_ICONS } from "./wallpaperLabels";
 
-export const CELL_ASPECT_RATIO = 0.54;
+const CELL_ASPECT_RATIO = 0.54;
 export const CELL_PADDING = spacing.xs;
 
-export interface WallpaperCellProps {
+interface WallpaperCellProps {
   wallpaper: Wallpaper;
   /** A short status over the picture, such as "Current". */
   tag?: string;
