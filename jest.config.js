@@ -4,7 +4,10 @@ const dynamicImportPlugin = require.resolve("./test/setup/dynamicImportPlugin.js
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
 const [, androidBabelOptions] = androidPreset.transform[SCRIPT_PATTERN];
 
+const SHARED_SETUP_FILES = ["<rootDir>/test/setup/seedRandom.ts"];
+
 const shared = {
+  testEnvironment: "<rootDir>/test/setup/environment.js",
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/browser/"],
   modulePathIgnorePatterns: ["<rootDir>/(android|pack|screenshots)/", "<rootDir>/(dev/)?dist/"],
 };
@@ -32,13 +35,18 @@ const COMMONJS_PATHS = [
 ];
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, a test also transpiles the modules that it is the first to load.
+  testTimeout: 180_000,
+  // Each further worker repeats the JIT warm-up of Babel and React.
+  maxWorkers: 2,
+  // A worker keeps about 30 MB of each rendered test file.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...shared,
       displayName: "logic",
       testMatch: ["**/*.test.ts"],
-      testEnvironment: "<rootDir>/test/setup/environment.js",
+      setupFiles: SHARED_SETUP_FILES,
       transform: {
         "\\.tsx?$": [
           "babel-jest",
@@ -58,7 +66,6 @@ module.exports = {
       moduleFileExtensions: androidPreset.moduleFileExtensions,
       moduleNameMapper: androidPreset.moduleNameMapper,
       testMatch: ["**/*.test.tsx"],
-      testEnvironment: "<rootDir>/test/setup/environment.js",
       testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
       resolver: "react-native-worklets/jest/resolver.js",
       transform: {
@@ -78,6 +85,7 @@ module.exports = {
         `/node_modules/(${COMMONJS_PATHS.join("|")})`,
       ],
       setupFiles: [
+        ...SHARED_SETUP_FILES,
         ...androidPreset.setupFiles,
         "react-native-gesture-handler/jestSetup.js",
         "@shopify/react-native-skia/jestSetup.js",

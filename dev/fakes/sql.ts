@@ -1,6 +1,7 @@
 import type { Database, SqlJsStatic, Statement } from "sql.js";
 
 import type { SqlConnection, SqlDriver, SqlValue } from "../../src/services/persistence";
+import { createRandomGenerator } from "./random";
 
 export interface FakeSql {
   service: SqlDriver;
@@ -22,19 +23,9 @@ export interface FakeSql {
   deleteDatabases(): void;
 }
 
-/** A xorshift generator of signed 32-bit integers, so that `ORDER BY random()` is repeatable. */
-function createRandomGenerator(seed: number): () => number {
-  let value = Math.imul(seed + 1, 0x9e3779b1) || 1;
-  return () => {
-    value ^= value << 13;
-    value ^= value >>> 17;
-    value ^= value << 5;
-    return value;
-  };
-}
-
 export function createFakeSql(sqlJs: SqlJsStatic, randomSeed: number): FakeSql {
   const state = { isDiskFull: false, statementCount: 0, rowCount: 0, changedRowCount: 0 };
+  // Makes `ORDER BY random()` repeatable.
   const generateRandom = createRandomGenerator(randomSeed);
   const closedFiles = new Map<string, Uint8Array>();
   const exportFunctions = new Map<string, () => Uint8Array>();

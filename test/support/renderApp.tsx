@@ -13,9 +13,6 @@ const ROUTE_DIRECTORY = path.resolve(__dirname, "../../src/app");
 const SETTLE_ROUND_COUNT = 4;
 const ROUND_DURATION_MS = 50;
 
-// With a cold cache, the first render also transpiles every screen.
-jest.setTimeout(180_000);
-
 type Element = Parameters<typeof fireEvent.press>[0];
 
 export interface RenderedApp extends TestRuntime {

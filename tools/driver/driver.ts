@@ -3,12 +3,8 @@ import type { JSHandle, Page } from "playwright-core";
 import type { PageApi, PageContext } from "../../dev/preview/types";
 import type { Driver } from "./types";
 
-const START_TIMEOUT_MS = 60_000;
-
 async function getPageApi(page: Page): Promise<JSHandle<PageApi>> {
-  const handle = await page.waitForFunction(() => window.pageApi, null, {
-    timeout: START_TIMEOUT_MS,
-  });
+  const handle = await page.waitForFunction(() => window.pageApi);
   return handle as JSHandle<PageApi>;
 }
 

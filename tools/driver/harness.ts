@@ -13,7 +13,7 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const TIME_ZONE = "Europe/Paris";
 /** A Monday evening. */
 const START_AT = "2027-05-03T18:10:00+02:00";
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 60_000;
 
 export interface PageOptions extends BrowserContextOptions {
   hasPanel?: boolean;
@@ -38,6 +38,8 @@ async function withPage(
     reducedMotion: "reduce",
     ...contextOptions,
   });
+  // Steps inject faults on purpose, so the app's failure log is printed only if they fail.
+  const appLogEntries: string[] = [];
   try {
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     // tsx wraps named functions in this helper, also in those that are sent to the page.
@@ -48,7 +50,7 @@ async function withPage(
     }
     const page = await context.newPage();
     page.on("console", (message) => {
-      if (message.text().startsWith("[Wallvane]")) console.warn(`  ${message.text()}`);
+      if (message.text().startsWith("[Wallvane]")) appLogEntries.push(message.text());
     });
     const pageError = new Promise<never>((_resolve, reject) => page.on("pageerror", reject));
 
@@ -59,6 +61,9 @@ async function withPage(
       await runSteps(driver);
     };
     await Promise.race([openAndRun(), pageError]);
+  } catch (cause) {
+    for (const entry of appLogEntries) console.warn(entry);
+    throw cause;
   } finally {
     await context.close();
   }
