@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
+import { runMain } from "../runMain";
 import {
   BACKGROUND,
   createPathElements,
@@ -62,7 +63,4 @@ async function buildBrandAssets(): Promise<void> {
   console.log(`Wrote ${IMAGES.length + 1} files to ${OUTPUT_DIRECTORY}.`);
 }
 
-buildBrandAssets().catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runMain(buildBrandAssets);
