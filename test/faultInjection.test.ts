@@ -88,7 +88,6 @@ let originalFiles: unknown[];
 const unscheduledTimesMs: number[] = [];
 
 beforeAll(async () => {
-  jest.spyOn(console, "warn").mockImplementation(() => {});
   test = await createEngineTest({ a: 3, b: 2 });
   const { phone, runtime } = test;
   for (const color of ["red", "green", "blue"]) {
@@ -123,7 +122,7 @@ beforeAll(async () => {
     }
   }
   if (elapsedMs < DURATION_MS) throw new Error(`The steps cover only ${elapsedMs} ms`);
-}, 120_000);
+});
 
 describe("after 30 days of random events and faults", () => {
   it("has always had the next check scheduled", () => {

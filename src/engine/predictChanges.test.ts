@@ -53,7 +53,7 @@ it("predicts the times and rules that the engine then applies", async () => {
     ),
     { seed: 20_270_503, numRuns: 30 },
   );
-}, 60_000);
+});
 
 it("predicts a weather rule from the stored forecast", async () => {
   const test = await createEngineTest({ rain: 1, other: 1 });

@@ -30,10 +30,13 @@ export function findExcessRenderEntry(
   database: Database,
   maxByteSize: number,
 ): { renderKey: string; fileName: string } | null {
+  const row = database.getFirst<{ byteSize: number }>(
+    "SELECT total(byte_size) AS byteSize FROM render_cache",
+  );
+  if (!row || row.byteSize <= maxByteSize) return null;
   return database.getFirst(
     `SELECT render_key AS renderKey, file_name AS fileName FROM render_cache
-     WHERE (SELECT total(byte_size) FROM render_cache) > ? ORDER BY use_sequence LIMIT 1`,
-    [maxByteSize],
+     ORDER BY use_sequence LIMIT 1`,
   );
 }
 

@@ -4,7 +4,6 @@ import { HOUR_MS } from "../../domain/time";
 import { getRunningTheme } from "../activeTheme";
 import { pickWallpaper } from "../changes/pickWallpaper";
 import type { EngineContext } from "../context";
-import { getNextBoundary } from "../rules/boundaries";
 import { createPickQuery, selectRule, type SelectionInput } from "../rules/selectRule";
 
 /** Keeps the prerendered files well inside the render cache. */
@@ -12,16 +11,8 @@ const MAX_PRERENDERED_RULE_COUNT = 10;
 /** A rule that is not current keeps its next item, so only a lost file calls for a repeat. */
 const FULL_PRERENDER_INTERVAL_MS = HOUR_MS;
 
-/** The rule that matches now, and the one at the next boundary. */
-function listPredictableRules(rules: readonly Rule[], input: SelectionInput): Rule[] {
-  const { nowMs, location } = input.readings;
-  const timesMs = [nowMs, getNextBoundary(rules, nowMs, location)];
-  return timesMs
-    .filter((timeMs) => timeMs !== null)
-    .map((timeMs) =>
-      selectRule(rules, { ...input, readings: { ...input.readings, nowMs: timeMs } }),
-    )
-    .filter((rule) => rule !== null);
+function selectRuleAt(rules: readonly Rule[], input: SelectionInput, nowMs: number): Rule | null {
+  return selectRule(rules, { ...input, readings: { ...input.readings, nowMs } });
 }
 
 /** With a weather or sensor condition, any rule can be the next to match. */
@@ -35,10 +26,14 @@ export async function prerenderNextWallpapers(
   context: EngineContext,
   input: SelectionInput,
 ): Promise<void> {
-  const { memory } = context;
+  const { state, memory } = context;
   const rules = getRunningTheme(context)?.rules ?? [];
   const { nowMs } = input.readings;
-  const likelyRules = listPredictableRules(rules, input);
+  const nextBoundaryMs = state.alarms.wakingAtMs;
+  const likelyRules = [
+    selectRule(rules, input),
+    nextBoundaryMs === null ? null : selectRuleAt(rules, input, nextBoundaryMs),
+  ].filter((rule) => rule !== null);
 
   const elapsedMs = Math.abs(nowMs - (memory.fullPrerenderAtMs ?? -Infinity));
   if (elapsedMs >= FULL_PRERENDER_INTERVAL_MS && hasUnpredictableCondition(rules)) {
