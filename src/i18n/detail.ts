@@ -22,7 +22,7 @@ export const detail = {
   },
   liveSetResult: "Wallpaper set",
   alreadySet: "This is already your wallpaper",
-  pickerNote: "Android's wallpaper screen chooses home or lock.",
+  pickerNote: "You pick home or lock on Android's own screen.",
 
   setFailed: "Couldn't set this wallpaper. Try again.",
   addToListFailed: "Couldn't add this to a list. Try again.",

@@ -14,12 +14,12 @@ export const directories = {
   notWatching: "Not watched",
   accessLost: "Access lost",
   accessLostMessage:
-    "Wallvane can't open this folder. Its pictures keep their places in your lists until you choose it again.",
+    "Wallvane can't open this folder. Choose it again to get its pictures back, in the same places in your lists.",
   unreadable: "Wallvane can't open this folder. Choose it again.",
   scanNow: "Scan now",
   stopWatching: "Stop watching",
   watch: "Watch",
-  grantAgain: "Grant access again",
+  grantAgain: "Grant access",
   actionLabel: (action: string, name: string): string => `${action}: ${name}`,
   stoppedWatching: (name: string): string => `No longer watching ${name}. Its pictures stay.`,
   scanResult: (addedCount: number, removedCount: number, skippedCount: number): string =>

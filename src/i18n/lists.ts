@@ -4,8 +4,8 @@ import { library } from "./library";
 const modes: Record<Order, string> = { ordered: "In order", random: "Random" };
 
 const modeNotes: Record<Order, string> = {
-  ordered: "Themes show this list from top to bottom. Drag to reorder.",
-  random: "Themes show every wallpaper once before any repeats.",
+  ordered: "Shown from top to bottom. Drag to reorder.",
+  random: "Each one is shown once before any repeats.",
 };
 
 export const lists = {

@@ -5,7 +5,7 @@ export const live = {
     emptyMessage:
       "Live wallpapers are apps that you install from your app store. You can also make one from a video.",
     makeFromVideo: "Make one from a video",
-    note: "Android's own wallpaper screen chooses whether it goes on the home or the lock screen.",
+    note: "When you set one, you pick home or lock on Android's own wallpaper screen.",
     addedTo: (categoryName: string): string => `Already in ${categoryName}`,
     alreadyAdded: (name: string, categoryName: string): string =>
       `${name} is already in ${categoryName}.`,

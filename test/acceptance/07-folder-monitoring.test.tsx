@@ -47,7 +47,7 @@ it("shows lost access, and grants it again", async () => {
   expect(screen.getByText("Access lost")).toBeOnTheScreen();
 
   phone.pickers.queueAnswer("directory", "DCIM/Camera");
-  await press("Grant access again: Camera");
+  await press("Grant access: Camera");
 
   expect(screen.getByText("Watching")).toBeOnTheScreen();
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { strings } from "../../i18n";
 import type { PickedFile } from "../../services/media";
+import { ButtonPair } from "../../ui/ButtonPair";
 import { IconButton } from "../../ui/IconButton";
 import { Surface } from "../../ui/palette";
 import { useListContentStyle } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { Thumbnail } from "../../ui/Thumbnail";
 import { radius, sizes, spacing } from "../../ui/tokens";
-import { FooterButtons } from "./FooterButtons";
 import { WizardPage } from "./WizardPage";
 
 interface PhotosStepProps {
@@ -28,7 +28,7 @@ export function PhotosStep(props: PhotosStepProps): ReactElement {
   const { files, isPicking, onPickMore, onRemove, onBack, onNext } = props;
   const contentStyle = useListContentStyle({ hasFooter: true });
   const footer = (
-    <FooterButtons
+    <ButtonPair
       secondary={{ icon: "add", label: text.addMore, isLoading: isPicking, onPress: onPickMore }}
       primary={{ label: strings.common.next, onPress: onNext }}
     />

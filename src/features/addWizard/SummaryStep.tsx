@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { strings } from "../../i18n";
+import { ButtonPair } from "../../ui/ButtonPair";
 import { EmptyState } from "../../ui/EmptyState";
 import type { IconName } from "../../ui/Icon";
 import { Screen } from "../../ui/Screen";
@@ -9,7 +10,6 @@ import { Section } from "../../ui/Section";
 import { spacing } from "../../ui/tokens";
 import { FileList } from "../media/FileList";
 import type { ImportResult, SkipReason } from "../media/importResult";
-import { FooterButtons } from "./FooterButtons";
 
 export interface ImportSummary {
   result: ImportResult;
@@ -69,7 +69,7 @@ export function SummaryStep({ summary, onAddMore, onDone }: SummaryStepProps): R
     />
   );
   const footer = (
-    <FooterButtons
+    <ButtonPair
       secondary={{ icon: "add", label: text.addMoreWallpapers, onPress: onAddMore }}
       primary={{ label: strings.common.done, onPress: onDone }}
     />

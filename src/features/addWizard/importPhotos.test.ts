@@ -17,7 +17,6 @@ const PATHS = ["DCIM/a.jpg", "DCIM/b.jpg", "DCIM/c.jpg"];
 let app: TestRuntime;
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   app = await createTestRuntime();
   await addSharedPhotos(app.phone, PATHS);
 });

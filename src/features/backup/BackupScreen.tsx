@@ -17,11 +17,12 @@ import { HelpButton } from "../help/HelpButton";
 import { ILLUSTRATION_PICTURES } from "../media/illustrations";
 import type { TaskProgress } from "../media/importResult";
 import { TaskProgressView } from "../media/TaskProgressView";
+import { useHasRoomForIllustration } from "../media/useHasRoomForIllustration";
 import type { Backup } from "./backupSchema";
 import { ContentGrid } from "./ContentGrid";
 import { exportBackup } from "./exportBackup";
 import { MissingBanner } from "./MissingBanner";
-import { useStoredContentQuery } from "./queries";
+import { useMissingCountQuery, useStoredContentQuery } from "./queries";
 import { BackupRefusedError, pickBackup } from "./readBackup";
 import { restoreBackup, type RestoreResult } from "./restoreBackup";
 import { RestorePreview } from "./RestorePreview";
@@ -39,6 +40,8 @@ export function BackupScreen(): ReactElement {
   const runtime = useRuntime();
   const { formatCount } = useFormat();
   const { data: counts } = useStoredContentQuery();
+  const { data: missingCount = 0 } = useMissingCountQuery();
+  const hasRoom = useHasRoomForIllustration();
   const [state, setState] = useState<BackupState>({ step: "overview" });
   const showOverview = (): void => setState({ step: "overview" });
 
@@ -126,8 +129,8 @@ export function BackupScreen(): ReactElement {
           onDismiss={showOverview}
         />
       )}
-      <MissingBanner />
-      {state.refusal === undefined && (
+      {missingCount > 0 && <MissingBanner missingCount={missingCount} />}
+      {hasRoom && state.refusal === undefined && missingCount === 0 && (
         <View style={styles.illustration}>
           <ThumbnailFan sources={ILLUSTRATION_PICTURES} />
         </View>

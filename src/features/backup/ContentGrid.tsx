@@ -27,10 +27,10 @@ export function ContentGrid({ counts }: { counts: ContentCounts }): ReactElement
         <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.cell}>
           <Icon name={icon} color="accent" />
           <View style={styles.texts}>
-            <Text variant="bodyStrong">{value}</Text>
             <Text variant="caption" color="secondary">
               {label}
             </Text>
+            <Text variant="bodyStrong">{value}</Text>
           </View>
         </View>
       ))}

@@ -3,13 +3,10 @@ import type { ReactElement } from "react";
 
 import { strings } from "../../i18n";
 import { Banner } from "../../ui/Banner";
-import { useMissingCountQuery } from "./queries";
 
 const text = strings.backup;
 
-export function MissingBanner(): ReactElement | null {
-  const { data: missingCount = 0 } = useMissingCountQuery();
-  if (missingCount === 0) return null;
+export function MissingBanner({ missingCount }: { missingCount: number }): ReactElement {
   return (
     <Banner
       tone="warning"

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from "react";
 import { strings } from "../../i18n";
 import { useRuntime } from "../../store/StoreProvider";
 import { Banner } from "../../ui/Banner";
-import { Button } from "../../ui/Button";
+import { ButtonPair } from "../../ui/ButtonPair";
 import { Card } from "../../ui/Card";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
@@ -38,10 +38,10 @@ export function RestorePreview({ backup, onCancel, onConfirm }: RestorePreviewPr
   });
 
   const footer = (
-    <>
-      <Button variant="text" label={strings.common.cancel} onPress={onCancel} />
-      <Button icon="settings_backup_restore" label={text.confirmRestore} onPress={onConfirm} />
-    </>
+    <ButtonPair
+      secondary={{ label: strings.common.cancel, onPress: onCancel }}
+      primary={{ label: text.confirmRestore, onPress: onConfirm }}
+    />
   );
   return (
     <Screen

@@ -38,7 +38,6 @@ let app: TestRuntime;
 let closeServer: (() => Promise<void>) | undefined;
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   app = await createTestRuntime();
   await addSharedPhotos(app.phone, [
     "Pictures/a.jpg",

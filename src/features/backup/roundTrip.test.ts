@@ -139,7 +139,6 @@ async function expectIdenticalAfterRestore(app: TestRuntime): Promise<void> {
 }
 
 // A reinstall closes the database under the previous process.
-beforeEach(() => jest.spyOn(console, "warn").mockImplementation());
 
 test("a random setup is identical after export, reinstall and restore", async () => {
   const installation = await createTestRuntime();

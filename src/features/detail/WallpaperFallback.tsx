@@ -4,6 +4,7 @@ import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
 import { ErrorState } from "../../ui/ErrorState";
 import { LoadingState } from "../../ui/LoadingState";
+import { Surface } from "../../ui/palette";
 import { useAction } from "../../ui/useAction";
 import { WallpaperScreen } from "../../ui/WallpaperScreen";
 import { NoticeScreen } from "./NoticeScreen";
@@ -27,7 +28,9 @@ export function WallpaperFallback({ query }: WallpaperFallbackProps): ReactEleme
   }
   return (
     <WallpaperScreen background={null}>
-      {query.isError ? <ErrorState onRetry={retry.run} /> : <LoadingState />}
+      <Surface kind="dark">
+        {query.isError ? <ErrorState onRetry={retry.run} /> : <LoadingState />}
+      </Surface>
     </WallpaperScreen>
   );
 }

@@ -19,7 +19,6 @@ import { scanDirectories } from "./scanDirectories";
 let app: TestRuntime;
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   app = await createTestRuntime();
   await addSharedPhotos(app.phone, ["DCIM/Camera/a.jpg", "DCIM/Camera/b.jpg"]);
 });

@@ -32,7 +32,6 @@ async function installApp(baseUrl: string | undefined): Promise<void> {
 }
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation(() => {});
   server = await startPackServer();
   await installApp(server.baseUrl);
 });

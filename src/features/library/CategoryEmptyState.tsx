@@ -6,6 +6,7 @@ import { strings } from "../../i18n";
 import type { CategorySummary } from "../../storage/categories";
 import { EmptyState } from "../../ui/EmptyState";
 import { ILLUSTRATION_PICTURES } from "../media/illustrations";
+import { useHasRoomForIllustration } from "../media/useHasRoomForIllustration";
 import { openAddWizard, openHiddenWallpapers } from "./navigation";
 
 interface CategoryEmptyStateProps {
@@ -18,6 +19,7 @@ export function CategoryEmptyState({
   category,
   onBrowse,
 }: CategoryEmptyStateProps): ReactElement | null {
+  const hasRoom = useHasRoomForIllustration();
   const text = strings.library;
   if (category.bundled) {
     return category.downloadState === "ready" ? (
@@ -31,7 +33,8 @@ export function CategoryEmptyState({
   }
   return (
     <EmptyState
-      pictures={ILLUSTRATION_PICTURES}
+      pictures={hasRoom ? ILLUSTRATION_PICTURES : undefined}
+      icon="add_photo_alternate"
       title={text.emptyTitle}
       message={category.id === LIVE_CATEGORY_ID ? text.emptyLiveMessage : text.emptyMessage}
       action={{ label: text.addWallpapers, icon: "add", onPress: () => openAddWizard(category) }}

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     marginHorizontal: (sizes.chip - sizes.touchTarget) / 2,
   },
-  tab: { flexShrink: 0, maxWidth: 240 },
+  tab: { flexShrink: 0, maxWidth: 216 },
 });

@@ -135,7 +135,6 @@ it("undoes the removal of a list item", async () => {
 });
 
 it("announces a download that fails on another screen, and leads to its Retry", async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   const { assetSource, runtime, perform, press } = await renderApp("/lists");
   assetSource.state.fault = { type: "fail", afterRequestCount: 0 };
 

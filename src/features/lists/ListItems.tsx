@@ -13,7 +13,6 @@ import { LoadingState } from "../../ui/LoadingState";
 import { moveItem } from "../../ui/reorder";
 import { ReorderList } from "../../ui/ReorderList";
 import { Row } from "../../ui/Row";
-import { Tag } from "../../ui/Tag";
 import { Thumbnail } from "../../ui/Thumbnail";
 import { useAction } from "../../ui/useAction";
 import { useSnackbar } from "../../ui/useSnackbar";
@@ -51,12 +50,14 @@ export function ListItems({ listId, header }: { listId: string; header: ReactNod
   function renderRow(wallpaper: Wallpaper): ReactElement {
     const absence = getAbsence(wallpaper);
     const currentLabel = getCurrentLabel(wallpaper.id, engineStatus);
+    const categoryName = categories?.find(({ id }) => id === wallpaper.categoryId)?.name;
+    const subtitleColor = currentLabel === undefined ? "secondary" : "accent";
     return (
       <Row
         title={wallpaper.title}
-        subtitle={absence?.label ?? categories?.find(({ id }) => id === wallpaper.categoryId)?.name}
-        subtitleColor={absence ? "warning" : "secondary"}
-        numberOfLines={1}
+        subtitle={absence?.label ?? [currentLabel, categoryName].filter(Boolean).join(" · ")}
+        subtitleColor={absence ? "warning" : subtitleColor}
+        numberOfLines={2}
         leading={
           <Thumbnail
             source={absence ? null : wallpaper.thumbUri}
@@ -66,7 +67,6 @@ export function ListItems({ listId, header }: { listId: string; header: ReactNod
             height={76}
           />
         }
-        trailing={currentLabel !== undefined && <Tag label={currentLabel} />}
         onPress={() => router.push(`/wallpaper/${wallpaper.id}?listId=${listId}`)}
         action={
           <IconButton

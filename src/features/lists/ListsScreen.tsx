@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { STARTER_LIST_ID } from "../../domain/list";
 import { strings } from "../../i18n";
 import { common } from "../../i18n/common";
+import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
-import { EmptyState } from "../../ui/EmptyState";
 import { ErrorState } from "../../ui/ErrorState";
 import { LoadingState } from "../../ui/LoadingState";
 import { Screen } from "../../ui/Screen";
@@ -39,7 +39,7 @@ export function ListsScreen(): ReactElement {
         <ListCard key={list.sourceId} list={list} onOpenMenu={openMenu} />
       ))}
       {lists?.every(({ sourceId }) => sourceId === STARTER_LIST_ID) && (
-        <EmptyState icon="playlist_add" title={text.introTitle} message={text.introMessage} />
+        <Banner icon="playlist_add" title={text.introTitle} message={text.introMessage} />
       )}
     </Screen>
   );

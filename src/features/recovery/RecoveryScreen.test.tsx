@@ -19,7 +19,6 @@ let phone: TestRuntime["phone"];
 let recoveredRuntime: Runtime | undefined;
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   const app = await createTestRuntime();
   phone = app.phone;
   await addPhotoList(app.runtime, "holiday", 2);

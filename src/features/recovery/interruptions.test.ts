@@ -31,7 +31,6 @@ type Method = (...args: unknown[]) => Promise<unknown>;
 let installation: TestRuntime;
 
 beforeEach(async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   installation = await createTestRuntime();
   await addSharedPhotos(installation.phone, PATHS);
 });

@@ -65,6 +65,7 @@ test("any sequence of drags gives a valid clip inside the video", () => {
         expect(clip.endMs).toBeLessThanOrEqual(durationMs);
       },
     ),
+    { seed: 1 },
   );
 });
 

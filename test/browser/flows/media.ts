@@ -49,8 +49,16 @@ export const flows: Flow[] = [
       await restartApp((phone) => phone.reinstallApp());
       await open("/backup");
       await press(driver, "Restore from a backup");
+      // A large restore blocks the JavaScript thread, so its screen must be up before it writes.
+      await evaluate(({ runtime }) => {
+        runtime.storage.changes.subscribe(() => {
+          document.body.dataset.textAtFirstWrite ??= document.body.innerText;
+        });
+      });
       await press(driver, "Restore");
       await page.getByRole("heading", { name: "Backup restored" }).waitFor();
+      const textAtFirstWrite = await page.evaluate(() => document.body.dataset.textAtFirstWrite);
+      assert.match(textAtFirstWrite ?? "", /Restoring your setup/);
 
       await open("/themes");
       await page.getByRole("button", { name: "Activate Slideshow" }).waitFor();
