@@ -1,2 +1,5 @@
-export { RouteErrorBoundary as ErrorBoundary } from "../features/recovery/ErrorBoundary";
+import { ScreenErrorBoundary } from "../features/recovery/ErrorBoundary";
+
 export { RootLayout as default } from "../features/setup/RootLayout";
+
+export const unstable_settings = { screenErrorBoundary: ScreenErrorBoundary };

@@ -11,7 +11,7 @@ export const recovery = {
     database:
       "Nothing has been deleted, and your photos are safe. If trying again doesn't help, restore a backup or start fresh.",
     settings:
-      "Your themes, lists and photos are safe. If trying again doesn't help, restore a backup or start fresh with the standard settings.",
+      "Your themes, lists and photos are safe. If trying again doesn't help, restore a backup or start fresh.",
     storageFull: "Nothing has been deleted. Free up some space, then try again.",
     unknown: "Nothing has been deleted. Try again, and restart your phone if that doesn't help.",
   },

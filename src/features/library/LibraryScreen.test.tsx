@@ -8,6 +8,7 @@ import { listOwnWallpapers } from "../../../test/support/mediaFixtures";
 import { renderApp, type RenderedApp } from "../../../test/support/renderApp";
 import { createTestRuntime } from "../../../test/support/testRuntime";
 import { queueDownloads } from "../downloads/downloadQueue";
+import * as listCardModule from "../lists/ListCard";
 import { createCategory } from "./categoryOperations";
 
 async function openPhotos(count: number): Promise<RenderedApp> {
@@ -155,4 +156,19 @@ it("removes the wallpapers that a restore could not find", async () => {
   await press("Remove");
 
   expect(listOwnWallpapers(runtime)).toMatchObject([{ id: "found-0" }]);
+});
+
+it("can leave a screen that keeps failing to render", async () => {
+  jest.spyOn(console, "error").mockImplementation();
+  const renderCard = jest.spyOn(listCardModule, "ListCard").mockImplementation(() => {
+    throw new Error("Render failure");
+  });
+  const { perform, press, getPathname } = await renderApp("/library");
+  await perform(() => router.push("/lists"));
+
+  await press("Try again");
+  await press("Go back");
+  renderCard.mockRestore();
+
+  expect(getPathname()).toBe("/library");
 });

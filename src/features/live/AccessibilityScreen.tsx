@@ -11,6 +11,7 @@ import { Row } from "../../ui/Row";
 import { Screen } from "../../ui/Screen";
 import { Section } from "../../ui/Section";
 import { useAction } from "../../ui/useAction";
+import { useHasRoomForIllustration } from "../media/useHasRoomForIllustration";
 import { usePermissionStatusesQuery } from "../permissions/queries";
 import { PickerIllustration } from "./PickerIllustration";
 
@@ -43,6 +44,7 @@ function Disclosure(): ReactElement {
 export function AccessibilityScreen(): ReactElement {
   const { permissions } = useRuntime().services;
   const isGranted = usePermissionStatusesQuery().data?.accessibility === "granted";
+  const hasRoom = useHasRoomForIllustration();
   const [hasOpenedSettings, setHasOpenedSettings] = useState(false);
   const openSettings = useAction(async (page: "accessibility" | "appInfo") => {
     await permissions.openSettings(page);
@@ -67,7 +69,7 @@ export function AccessibilityScreen(): ReactElement {
           </>
         }
       >
-        <PickerIllustration isGranted />
+        {hasRoom && <PickerIllustration isGranted />}
         <Disclosure />
       </Screen>
     );
@@ -100,7 +102,7 @@ export function AccessibilityScreen(): ReactElement {
         </>
       ) : (
         <>
-          <PickerIllustration isGranted={false} />
+          {hasRoom && <PickerIllustration isGranted={false} />}
           <Disclosure />
           {restrictedBanner}
         </>

@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import { Component, type ReactElement, type ReactNode, useEffect } from "react";
 
 import { logFailure } from "../../services/logger";
+import { navigateBack } from "../../ui/navigateBack";
 import { ErrorScreen } from "./ErrorScreen";
 
 interface BoundaryState {
@@ -27,11 +28,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, BoundarySt
   }
 }
 
-/** What the router shows in place of a route that failed to render. */
-export function RouteErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+/** Replaces one screen that failed to render. The navigator stays mounted, so Back still works. */
+export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => logFailure("Render error", error), [error]);
   function handleRetry(): void {
     retry().catch((cause: unknown) => logFailure("Cannot render the route again", cause));
   }
-  return <ErrorScreen error={error} onRetry={handleRetry} />;
+  return <ErrorScreen error={error} onRetry={handleRetry} onBack={navigateBack} />;
 }

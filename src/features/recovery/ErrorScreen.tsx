@@ -9,15 +9,20 @@ import { ErrorDetails, FailurePage } from "./FailurePage";
 interface ErrorScreenProps {
   error: unknown;
   onRetry: () => void;
+  onBack?: () => void;
 }
 
 /** Shown after a render error. It depends on no provider, since any of them may have failed. */
-export function ErrorScreen({ error, onRetry }: ErrorScreenProps): ReactElement {
+export function ErrorScreen({ error, onRetry, onBack }: ErrorScreenProps): ReactElement {
+  const footer = (
+    <>
+      {onBack && <Button variant="tonal" label={strings.detail.goBack} onPress={onBack} />}
+      <Button label={strings.recovery.tryAgain} icon="refresh" onPress={onRetry} />
+    </>
+  );
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <FailurePage
-        footer={<Button label={strings.recovery.tryAgain} icon="refresh" onPress={onRetry} />}
-      >
+      <FailurePage footer={footer}>
         <EmptyState
           icon="thunderstorm"
           title={strings.recovery.errorTitle}

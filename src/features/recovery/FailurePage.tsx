@@ -21,10 +21,8 @@ export function FailurePage(props: { children: ReactNode; footer?: ReactNode }):
   return (
     <View style={[styles.page, insetStyle, { backgroundColor: palette.background }]}>
       <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
-      <ScrollView contentContainerStyle={styles.content}>
-        {props.children}
-        <View style={styles.footer}>{props.footer}</View>
-      </ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>{props.children}</ScrollView>
+      <View style={styles.footer}>{props.footer}</View>
     </View>
   );
 }
@@ -42,7 +40,7 @@ export function ErrorDetails({ error }: { error: unknown }): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  footer: { gap: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, padding: spacing.lg },
   details: { gap: spacing.xs },
 });
