@@ -12,7 +12,10 @@ import { createEngineTest, createTimeWindow, type EngineTest } from "./support/e
 
 const SEED = 20_270_503;
 const DURATION_MS = 30 * DAY_MS;
+/** A weather request and a write that both time out. */
+const MAX_CHECK_DURATION_MS = 40 * SECOND_MS;
 const CAMERA_PATH = "DCIM/Camera";
+const PARIS = { lat: 48.86, lon: 2.35 };
 
 const FALLBACK_RULE: RuleFields = {
   sourceType: "category",
@@ -67,6 +70,10 @@ const ACTIONS: Action[] = [
     return phone.sendEvent({ type: "clockChanged" });
   },
   async ({ phone, getRuntime }, choice) => {
+    if (phone.disk.state.isFull) return;
+    await (await getRuntime()).storage.locationFix.set(isRare(choice) ? null : PARIS);
+  },
+  async ({ phone, getRuntime }, choice) => {
     if (phone.sql.state.isDiskFull) return;
     const rules = OPTIONAL_RULES.filter((_rule, index) => (choice >> index) % 2 === 1);
     addTheme(await getRuntime(), [...rules, FALLBACK_RULE]);
@@ -104,7 +111,7 @@ beforeAll(async () => {
     accessLost: false,
   });
   await phone.sendEvent({ type: "mediaChanged" });
-  await runtime.storage.settings.update({ manualLat: 48.86, manualLon: 2.35 });
+  await runtime.storage.locationFix.set(PARIS);
   await test.activate([...OPTIONAL_RULES, FALLBACK_RULE]);
 
   let elapsedMs = 0;
@@ -116,10 +123,9 @@ beforeAll(async () => {
     await action(test, choice);
     await phone.advanceBy(delayMs);
     elapsedMs += delayMs;
-    // A check that waits for a timeout has not scheduled its successor yet.
-    if (delayMs >= 20 * MINUTE_MS && phone.alarms.state.nonWakingAtMs === null) {
-      unscheduledTimesMs.push(phone.getTime());
-    }
+    // A check that waits for a timeout schedules its successor after it.
+    if (phone.alarms.state.nonWakingAtMs === null) await phone.advanceBy(MAX_CHECK_DURATION_MS);
+    if (phone.alarms.state.nonWakingAtMs === null) unscheduledTimesMs.push(phone.getTime());
   }
   if (elapsedMs < DURATION_MS) throw new Error(`The steps cover only ${elapsedMs} ms`);
 });

@@ -43,6 +43,10 @@ export function listThemes(database: Database): Theme[] {
   return rows.map((row) => toTheme(database, row));
 }
 
+export function listThemeIds(database: Database): string[] {
+  return database.getAll<{ id: string }>("SELECT id FROM themes").map(({ id }) => id);
+}
+
 export function getTheme(database: Database, themeId: string): Theme | null {
   const row = database.getFirst<ThemeRow>(`${SELECT_THEMES} WHERE id = ?`, [themeId]);
   return row && toTheme(database, row);

@@ -10,6 +10,18 @@ export function getWallpaper(database: Database, wallpaperId: string): Wallpaper
   return row && toWallpaper(row);
 }
 
+/** Returns those of `wallpaperIds` that the library has. */
+export function findStoredWallpaperIds(
+  database: Database,
+  wallpaperIds: readonly string[],
+): Set<string> {
+  const rows = database.getAll<{ id: string }>(
+    "SELECT id FROM wallpapers WHERE id IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(wallpaperIds)],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** Includes hidden wallpapers. */
 export function countWallpapers(database: Database): number {
   const row = database.getFirst<{ total: number }>(

@@ -1,3 +1,4 @@
+import type { EngineState } from "../../domain/engineState";
 import type { Rule } from "../../domain/theme";
 import { getThemeNeeds } from "../../domain/themeNeeds";
 import { HOUR_MS } from "../../domain/time";
@@ -21,6 +22,14 @@ function hasUnpredictableCondition(rules: readonly Rule[]): boolean {
   return needs.weather || needs.triggerService;
 }
 
+/** Searching such a source again, as after a lost directory grant, could read 1,000 files. */
+function hasUnusableSource({ failure }: EngineState, rule: Rule): boolean {
+  return (
+    failure?.ruleId === rule.id &&
+    (failure.failureCode === "sourceEmpty" || failure.failureCode === "fileUnreadable")
+  );
+}
+
 /** Renders the coming wallpapers into the cache, so that their changes wait for no decode. */
 export async function prerenderNextWallpapers(
   context: EngineContext,
@@ -41,6 +50,6 @@ export async function prerenderNextWallpapers(
     likelyRules.push(...rules);
   }
   for (const rule of [...new Set(likelyRules)].slice(0, MAX_PRERENDERED_RULE_COUNT)) {
-    await pickWallpaper(context, createPickQuery(rule, input));
+    if (!hasUnusableSource(state, rule)) await pickWallpaper(context, createPickQuery(rule, input));
   }
 }

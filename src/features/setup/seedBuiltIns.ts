@@ -11,8 +11,8 @@ import { insertCategory, listCategories } from "../../storage/categories";
 import type { Database } from "../../storage/database";
 import { appendListItems, getListHeader, insertList } from "../../storage/lists";
 import { getAppDirectories } from "../../storage/paths";
-import { getTheme, saveTheme } from "../../storage/themes";
-import { getWallpaper, insertWallpapers } from "../../storage/wallpapers";
+import { listThemeIds, saveTheme } from "../../storage/themes";
+import { findStoredWallpaperIds, insertWallpapers } from "../../storage/wallpapers";
 import type { Runtime } from "../../store/runtime";
 
 const STARTER_LIST_CATEGORY_IDS = ["dawn", "spring", "clear", "autumn", "dusk", "snow", "night"];
@@ -68,9 +68,13 @@ export async function seedBuiltIns({
   services,
   storage: { database },
 }: Pick<Runtime, "services" | "storage">): Promise<void> {
+  const starterIds = packCatalog.starters.map(({ categoryId }) =>
+    getStarterWallpaperId(categoryId),
+  );
+  const storedStarterIds = findStoredWallpaperIds(database, starterIds);
   const starterWallpapers = await Promise.all(
     packCatalog.starters
-      .filter(({ categoryId }) => !getWallpaper(database, getStarterWallpaperId(categoryId)))
+      .filter(({ categoryId }) => !storedStarterIds.has(getStarterWallpaperId(categoryId)))
       .map((starter) => copyStarterWallpaper(services, starter)),
   );
   const hemisphere = getRegionHemisphere(services.phone.getLocale().regionCode);
@@ -90,8 +94,9 @@ export async function seedBuiltIns({
         STARTER_LIST_CATEGORY_IDS.map(getStarterWallpaperId),
       );
     }
+    const storedThemeIds = listThemeIds(database);
     for (const templateId of TEMPLATE_IDS) {
-      if (getTheme(database, templateId)) continue;
+      if (storedThemeIds.includes(templateId)) continue;
       saveTheme(
         database,
         createTemplate(templateId, builtIns.templates[templateId].name, hemisphere),

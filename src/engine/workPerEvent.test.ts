@@ -1,3 +1,4 @@
+import { addPhotoList } from "../../dev/node/samplePhotos";
 import { addTheme } from "../../dev/sampleData";
 import { createEngineTest, createIntervalRule } from "../../test/support/engineTest";
 import { PHOTOS_CATEGORY_ID } from "../domain/category";
@@ -48,4 +49,14 @@ it("writes no state for an event that changes nothing", async () => {
   const { changedRowCount } = phone.sql.state;
   await phone.sendEvent({ type: "screenOn" });
   expect(phone.sql.state.changedRowCount).toBe(changedRowCount);
+});
+
+it("looks for each missing file of a source once in a check", async () => {
+  const { phone, runtime, activate } = await createEngineTest({});
+  const photos = await addPhotoList(runtime, "a", 20);
+  photos.forEach(({ uri }) => phone.disk.remove(uri));
+  await activate([{ sourceId: "a" }]);
+  const getInfo = jest.spyOn(phone.services.files, "getInfo");
+  await phone.sendEvent({ type: "screenOn" });
+  expect(getInfo).toHaveBeenCalledTimes(20);
 });
