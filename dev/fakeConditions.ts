@@ -46,15 +46,19 @@ export function createFakeConditions(
 
         const nowMs = clock.now();
         const current = { weatherState: state.weatherState, tempC: state.tempC };
+        // A real forecast reaches into the next days, even if nothing changes.
+        const comingEntries =
+          state.forecast.length > 0 ? state.forecast : [{ inHours: 48, ...current }];
         return {
           ...current,
           ...getSunFields(nowMs, { lat, lon }),
           fetchedAt: toIsoString(nowMs),
           lat,
           lon,
-          forecast: [{ inHours: 0, ...current }, ...state.forecast].map(
-            ({ inHours, ...entry }) => ({ ...entry, at: toIsoString(nowMs + inHours * HOUR_MS) }),
-          ),
+          forecast: [{ inHours: 0, ...current }, ...comingEntries].map(({ inHours, ...entry }) => ({
+            ...entry,
+            at: toIsoString(nowMs + inHours * HOUR_MS),
+          })),
           expiresAt: null,
           lastModified: null,
         };

@@ -6,7 +6,7 @@ import type { PageApi } from "./types";
 
 /** A render can start a query or an image load, whose result causes the next render. */
 const STABLE_ROUND_COUNT = 3;
-const MAX_WAIT_MS = 5_000;
+const MAX_WAIT_MS = 20_000;
 
 function waitForFrame(): Promise<unknown> {
   return new Promise(requestAnimationFrame);

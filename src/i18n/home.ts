@@ -21,6 +21,7 @@ export const home = {
   upNext: "Up next",
   nothingUpNext: "No change is coming up.",
   now: "Now",
+  otherwise: "Otherwise",
   onUnlock: "Unlock",
   onShake: "Shake",
   upcomingItem: (when: string, title: string): string => `${when}: ${title}`,

@@ -4,7 +4,7 @@ import type { ChangeEmitter } from "./changes";
 const NOTICE_KEY = "revocationNotice";
 const PAYMENT_PENDING_KEY = "paymentPending";
 
-/** Kept until the user dismisses it or buys Pro again. */
+/** Kept until the user dismisses it, activates a theme or buys Pro again. */
 export interface RevocationNotice {
   /** The theme that the revocation deactivated, if any. */
   themeName: string | null;

@@ -22,7 +22,7 @@ const runRead: BaseQueryFn<Read, unknown, { message: string }> = async (
 /**
  * Features inject their read endpoints here. An endpoint's `query` returns a function of the
  * runtime, and its tags are the change topics that it depends on. Writes go to the repositories.
- * Endpoint names are global. api.test.tsx fails on a duplicate; a throw here would break Fast Refresh.
+ * Endpoint names are global. api.test.ts fails on a duplicate; a throw here would break Fast Refresh.
  */
 export const api = createApi({
   baseQuery: runRead,

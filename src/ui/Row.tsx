@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import type { ColorName } from "./palette";
 import { Text } from "./Text";
 import { Thumbnail, type ThumbnailSource } from "./Thumbnail";
 import { sizes, spacing } from "./tokens";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 export interface RowProps extends Omit<TouchableProps, "children" | "disabled"> {
   title: string;
@@ -18,7 +19,9 @@ export interface RowProps extends Omit<TouchableProps, "children" | "disabled"> 
   /** Replaces the icon or thumbnail. */
   leading?: ReactNode;
   value?: string;
-  /** Non-interactive content at the end, such as a tag or an icon. */
+  /** A `Tag` at the end. Like `value`, it moves below the texts when they are large. */
+  tag?: ReactNode;
+  /** Non-interactive content at the end, such as an icon. */
   trailing?: ReactNode;
   /** A separate control at the end, outside the row's touch target. */
   action?: ReactNode;
@@ -31,9 +34,6 @@ export interface RowProps extends Omit<TouchableProps, "children" | "disabled"> 
   isDisabled?: boolean;
 }
 
-/** From this font scale, a value beside the title would break its words. */
-const STACKED_FONT_SCALE = 1.5;
-
 export function Row({
   title,
   subtitle,
@@ -42,6 +42,7 @@ export function Row({
   thumbnail,
   leading,
   value,
+  tag,
   trailing,
   action,
   hasChevron,
@@ -52,7 +53,7 @@ export function Row({
   style,
   ...touchableProps
 }: RowProps): ReactElement {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -77,12 +78,14 @@ export function Row({
             {value}
           </Text>
         )}
+        {Boolean(tag) && isStacked && <View style={styles.stackedTag}>{tag}</View>}
       </View>
       {value !== undefined && !isStacked && (
         <Text variant="bodySmall" color="secondary" align="right" style={styles.value}>
           {value}
         </Text>
       )}
+      {!isStacked && tag}
       {trailing}
       {hasChevron && <Icon name="chevron_right" size={22} color="secondary" />}
     </>
@@ -131,6 +134,12 @@ const styles = StyleSheet.create({
   },
   contentBeforeAction: { paddingRight: spacing.xs },
   texts: { flex: 1 },
+  stackedTag: { alignSelf: "flex-start", marginTop: spacing.xs },
   value: { maxWidth: "45%" },
-  action: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -49,7 +49,13 @@ export function SegmentedControl<Value extends string>({
           >
             <View style={[styles.segment, isSelected && { backgroundColor: palette.accent }]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
-              <Text variant="label" color={color} align="center" style={styles.label}>
+              <Text
+                variant="label"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             </View>

@@ -1,11 +1,12 @@
 import { type ReactElement, useContext } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { Button } from "./Button";
 import { Surface, useSystemPalette } from "./palette";
 import { SnackbarStateContext } from "./snackbarContext";
 import { Text } from "./Text";
 import { darkPalette, radius, sizes, spacing } from "./tokens";
+import { useIsLargeText } from "./useIsLargeText";
 import { useSnackbar } from "./useSnackbar";
 
 interface SnackbarProps {
@@ -14,21 +15,36 @@ interface SnackbarProps {
   bottomOffset: number;
 }
 
+/** Controls that reach higher are covered, so that the snackbar stays on the screen. */
+const MAX_OFFSET_SHARE = 0.5;
+
 export function Snackbar({ sheetId, bottomOffset }: SnackbarProps): ReactElement | null {
   const state = useContext(SnackbarStateContext);
   const { hideSnackbar } = useSnackbar();
   const isDark = useSystemPalette().scheme === "dark";
+  const isStacked = useIsLargeText();
+  const maxOffset = useWindowDimensions().height * MAX_OFFSET_SHARE;
   if (!state.snackbar || state.sheetId !== sheetId) return null;
 
   const { message, action } = state.snackbar;
   return (
     <Surface kind="dark">
-      <View style={[styles.container, { bottom: bottomOffset + spacing.md }]}>
+      <View style={[styles.container, { bottom: Math.min(bottomOffset, maxOffset) + spacing.md }]}>
         <Animated.View
           entering={FadeInDown.duration(180)}
-          style={[styles.bar, isDark && styles.barOnDark, !action && styles.nonInteractive]}
+          style={[
+            styles.bar,
+            isStacked && styles.stackedBar,
+            isDark && styles.barOnDark,
+            !action && styles.nonInteractive,
+          ]}
         >
-          <Text role="alert" aria-live="polite" variant="bodySmall" style={styles.message}>
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="bodySmall"
+            style={[styles.message, !isStacked && styles.inlineMessage]}
+          >
             {message}
           </Text>
           {action && (
@@ -40,7 +56,7 @@ export function Snackbar({ sheetId, bottomOffset }: SnackbarProps): ReactElement
                 hideSnackbar();
                 action.onPress();
               }}
-              style={styles.action}
+              style={isStacked ? styles.stackedAction : styles.inlineAction}
             />
           )}
         </Animated.View>
@@ -67,6 +83,9 @@ const styles = StyleSheet.create({
   },
   barOnDark: { backgroundColor: darkPalette.control },
   nonInteractive: { pointerEvents: "none" },
-  message: { flex: 1, padding: spacing.md },
-  action: { maxWidth: "45%" },
+  stackedBar: { flexDirection: "column", alignItems: "stretch" },
+  message: { padding: spacing.md },
+  inlineMessage: { flex: 1 },
+  inlineAction: { maxWidth: "45%" },
+  stackedAction: { alignSelf: "flex-end", marginTop: -spacing.md },
 });

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   },
   scrimAnchor: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   top: { flex: 1, alignItems: "flex-start", paddingLeft: spacing.xs, pointerEvents: "box-none" },
-  middle: { flex: 1, zIndex: 1, pointerEvents: "box-none" },
+  middle: { flex: 1, minHeight: spacing.sm, zIndex: 1, pointerEvents: "box-none" },
   bottom: { flexShrink: 1, gap: spacing.md },
   bottomContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -25,7 +25,7 @@ export function HouseAd(): ReactElement {
         }
         title={name}
         subtitle={ad.message}
-        trailing={<Tag label={ad.tag} color="secondary" />}
+        tag={<Tag label={ad.tag} color="secondary" />}
         aria-label={ad.label}
         onPress={() => router.push("/purchase")}
         style={styles.row}

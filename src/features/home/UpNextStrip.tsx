@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { isUnconditional } from "../../domain/theme";
 
 import { DAY_MS } from "../../domain/time";
 import type { Wallpaper } from "../../domain/wallpaper";
@@ -38,7 +39,7 @@ export function UpNextStrip({
 
   function getLabel({ atMs, cause, rule }: UpcomingChange): string {
     if (atMs === null) {
-      if (cause === "rule") return describeRule(rule);
+      if (cause === "rule") return isUnconditional(rule) ? text.otherwise : describeRule(rule);
       return cause === "shake" ? text.onShake : text.onUnlock;
     }
     // A change at midnight belongs to a day, and a time more than a day ahead would be ambiguous.

@@ -44,7 +44,7 @@ function ExplanationRow({ explanation, readings }: ExplanationRowProps): ReactEl
       title={strings.rules.title(describeRule(rule), source?.name ?? "")}
       subtitle={needsAccessibility ? strings.rules.needsAccessibility : statusLines.join("\n")}
       subtitleColor={needsAccessibility ? "warning" : "secondary"}
-      trailing={status === "selected" && <Tag label={strings.home.now} />}
+      tag={status === "selected" && <Tag label={strings.home.now} />}
     />
   );
 }

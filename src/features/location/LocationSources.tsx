@@ -39,7 +39,7 @@ function PhoneLocationRow(): ReactElement {
       icon="my_location"
       title={text.phoneTitle}
       subtitle={fix ? text.coordinates(fix) : missingReason}
-      trailing={fix && <Tag label={text.inUse} />}
+      tag={fix && <Tag label={text.inUse} />}
       action={
         !fix && (
           <Button
@@ -78,7 +78,7 @@ function ManualLocationRow(): ReactElement {
       icon="location_city"
       title={text.manualTitle}
       subtitle={location ? describeManualLocation(location) : text.manualEmpty}
-      trailing={location && !fix && <Tag label={text.inUse} />}
+      tag={location && !fix && <Tag label={text.inUse} />}
       action={
         location && (
           <IconButton

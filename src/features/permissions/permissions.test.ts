@@ -15,7 +15,6 @@ let runtime: Runtime;
 
 beforeEach(async () => {
   ({ phone, runtime } = await createTestRuntime());
-  jest.spyOn(console, "warn").mockImplementation(() => undefined);
 });
 
 describe("grantPermission", () => {

@@ -29,8 +29,8 @@ const text = strings.rules;
 /** The share of the window's height that stays free for the wallpaper. */
 const PICTURE_HEIGHT_SHARE = 0.14;
 
-/** In a shorter window, or with larger text, the sentence scrolls to leave room for the controls. */
-const MIN_PINNED_TITLE_HEIGHT = 700;
+/** In a shorter window, or with larger text, the sentence and the picture yield to the controls. */
+const MIN_TALL_HEIGHT = 700;
 
 export interface RuleSheetProps {
   initialRule: Rule;
@@ -57,6 +57,7 @@ export function RuleSheet({
   const [rule, setRule] = useState(initialRule);
   const [typeChooserIndex, setTypeChooserIndex] = useState(onDelete ? null : 0);
   const readings = useLiveReadings([rule]);
+  const isTall = windowHeight / fontScale >= MIN_TALL_HEIGHT;
   const conditions = getRuleConditions(rule);
   const sourceName = findSource(sources, rule)?.name ?? text.source.missing;
   const canAddCondition =
@@ -90,8 +91,8 @@ export function RuleSheet({
       <Sheet
         isOpen={isFocused}
         isDirty={JSON.stringify(rule) !== JSON.stringify(initialRule)}
-        isTitlePinned={windowHeight / fontScale >= MIN_PINNED_TITLE_HEIGHT}
-        topGap={windowHeight * PICTURE_HEIGHT_SHARE}
+        isTitlePinned={isTall}
+        topGap={isTall ? windowHeight * PICTURE_HEIGHT_SHARE : spacing.xxl}
         title={describeRuleSentence(rule, sourceName, format)}
         onClose={onClose}
         footer={

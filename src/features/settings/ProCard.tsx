@@ -23,7 +23,7 @@ export function ProCard(): ReactElement {
         <Row
           title={strings.pro.name}
           subtitle={text.proUnlocked}
-          trailing={<Tag icon="check" label={text.proUnlockedTag} color="success" />}
+          tag={<Tag icon="check" label={text.proUnlockedTag} color="success" />}
         />
       ) : (
         <Row

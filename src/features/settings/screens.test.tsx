@@ -5,8 +5,6 @@ import { createTestRuntime } from "../../../test/support/testRuntime";
 import { getActiveTheme } from "../../storage/themes";
 import { setManualLocation } from "../location/manualLocation";
 
-beforeEach(() => jest.spyOn(console, "warn").mockImplementation(() => undefined));
-
 function typeLocation(text: string): void {
   fireEvent.changeText(screen.getByLabelText("City or coordinates"), text);
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { isTemplateId } from "../../domain/templates";
 import type { Theme } from "../../domain/theme";
@@ -12,6 +12,7 @@ import { Surface } from "../../ui/palette";
 import { Text } from "../../ui/Text";
 import { getScrimColor, radius, SCRIM_OPACITY, sizes, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { useFormat } from "../format/useFormat";
 import type { SourceSummary } from "../library/queries";
 import { describeRuleBriefly } from "../rules/describeConditions";
@@ -20,9 +21,6 @@ import { ThemeCollage } from "./ThemeCollage";
 import { getEditorHref, getTrialHref } from "./themeRoutes";
 
 const text = strings.themes.card;
-
-/** Above this font scale the button moves below the name. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 function getButtonProps({ name, active }: Theme, isLocked: boolean): Omit<ButtonProps, "onPress"> {
   if (active) {
@@ -58,7 +56,7 @@ export function ThemeCard({
   onOpenMenu,
 }: ThemeCardProps): ReactElement {
   const format = useFormat();
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const { id, name, rules } = theme;
   const ruleCount = strings.themes.ruleCount(rules.length);
   const ruleNames = rules

@@ -30,7 +30,6 @@ describe("activation", () => {
   });
 
   test("shows a failed change", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     const { phone, press } = await renderApp("/themes");
     phone.wallpaper.state.faults.push("throw");
     await press("Activate Time of Day");
@@ -49,7 +48,6 @@ describe("activation", () => {
   });
 
   test("refuses a theme without rules", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     const testRuntime = await createTestRuntime();
     addTheme(testRuntime.runtime, []);
     const { runtime, press } = await renderApp("/themes", testRuntime);

@@ -8,6 +8,7 @@ import { useRuntime } from "../../store/StoreProvider";
 import { playHaptic } from "../../ui/haptics";
 import { useAction } from "../../ui/useAction";
 import { useSnackbar } from "../../ui/useSnackbar";
+import { dismissRevocationNotice } from "../pro/purchases";
 import { getEditorHref } from "./themeRoutes";
 import { useAnnounceActivation } from "./useAnnounceActivation";
 import { useTemplateSetup } from "./useTemplateSetup";
@@ -21,7 +22,8 @@ interface ThemeActivation {
 
 /** The whole activation flow. A cancel at any step leaves the stored themes as they were. */
 export function useActivateTheme(): ThemeActivation {
-  const { engine, storage } = useRuntime();
+  const runtime = useRuntime();
+  const { engine, storage } = runtime;
   const { requireProAccess, requirePhoneAccess } = useThemeGates();
   const { personalizeTemplate } = useTemplateSetup();
   const announceActivation = useAnnounceActivation();
@@ -45,8 +47,10 @@ export function useActivateTheme(): ThemeActivation {
     if (!theme || !(await requirePhoneAccess(theme))) return;
 
     if (theme !== storedTheme) saveTheme(storage.database, theme);
+    await dismissRevocationNotice(runtime);
     const result = await engine.activateTheme(theme.id);
     playHaptic("confirm");
+
     await announceActivation(theme, result);
   }, strings.themes.activation.failed);
 

@@ -61,22 +61,20 @@ export const flows: Flow[] = [
       await addRule(driver, ["Charging"], "Storm");
       await addRule(driver, ["Always"], "Fog");
       await addRule(driver, ["Day of week"], "Snow");
-      const warning = page.getByText("Never applies: Always is above it");
-      await warning.waitFor();
 
       const target = await page.getByLabel("Reorder Charging → Storm").boundingBox();
       assert.ok(target);
-      await page.getByLabel("Reorder Weekdays → Snow").hover();
+      await page.getByLabel("Reorder Always → Fog").hover();
       await page.mouse.down();
       await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, {
         steps: 12,
       });
       await page.mouse.up();
-      await warning.waitFor({ state: "detached" });
+      await page.getByText("Never applies: Always is above it").first().waitFor();
 
       await pressButton(driver, "Save");
       await activateTheme(driver, "My sky");
-      assert.equal(await getShownCategoryId(driver), "snow");
+      assert.equal(await getShownCategoryId(driver), "fog");
     },
   },
   {

@@ -75,7 +75,7 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
         subtitle={warning ?? describeChanges(rule)}
         subtitleColor={warning ? "warning" : "secondary"}
         numberOfLines={2}
-        trailing={getStatus(rule) === "selected" && <Tag label={text.now} />}
+        tag={getStatus(rule) === "selected" && <Tag label={text.now} />}
         onPress={() => editing.editRule(rule)}
         onLongPress={() => editing.openRuleMenu(rule, getTitle(rule))}
       />

@@ -97,7 +97,6 @@ describe("Theme Editor", () => {
   });
 
   test("names the limit of rules", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
     const { pressText } = await renderEditor(Array(MAX_RULE_COUNT).fill(CHARGING_RULE));
     await pressText("Add rule");
     expect(screen.getByText(/A theme can have up to 100 rules/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { LIVE_CATEGORY_ID } from "../../../domain/category";
 import type { Rule } from "../../../domain/theme";
@@ -64,7 +64,12 @@ export function ThemeTrial({
             {rule && source && (
               <>
                 <Icon name={getConditionIcon(rule.condition)} size={18} />
-                <Text variant="label" numberOfLines={2} style={styles.winnerText}>
+                <Text
+                  variant="label"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.5}
+                  style={styles.winnerText}
+                >
                   {strings.rules.title(describeRuleBriefly(rule, format), source.name)}
                 </Text>
               </>
@@ -92,28 +97,30 @@ export function ThemeTrial({
               {text.assumedSun}
             </Text>
           )}
-          {footer}
         </>
       }
+      footer={footer}
     >
-      {explanations && !rule && (
-        <EmptyState
-          icon="hide_image"
-          title={text.noMatch}
-          message={rules.length === 0 ? text.noRulesMessage : text.noMatchMessage}
-        />
-      )}
-      {source?.thumbnails.length === 0 && (
-        <EmptyState
-          icon="add_photo_alternate"
-          title={text.sourceEmpty(source.name)}
-          message={
-            source.sourceId === LIVE_CATEGORY_ID
-              ? text.liveSourceEmptyMessage
-              : text.sourceEmptyMessage
-          }
-        />
-      )}
+      <ScrollView contentContainerStyle={styles.notices}>
+        {explanations && !rule && (
+          <EmptyState
+            icon="hide_image"
+            title={text.noMatch}
+            message={rules.length === 0 ? text.noRulesMessage : text.noMatchMessage}
+          />
+        )}
+        {source?.thumbnails.length === 0 && (
+          <EmptyState
+            icon="add_photo_alternate"
+            title={text.sourceEmpty(source.name)}
+            message={
+              source.sourceId === LIVE_CATEGORY_ID
+                ? text.liveSourceEmptyMessage
+                : text.sourceEmptyMessage
+            }
+          />
+        )}
+      </ScrollView>
     </WallpaperScreen>
   );
 }
@@ -121,4 +128,5 @@ export function ThemeTrial({
 const styles = StyleSheet.create({
   winner: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   winnerText: { flexShrink: 1 },
+  notices: { flexGrow: 1 },
 });
