@@ -6,7 +6,7 @@ import { getScrimColor, SCRIM_OPACITY } from "./tokens";
 const FADE_HEIGHT = 140;
 
 // A smoothstep curve, because a linear fade shows an edge at both ends.
-const FADE_SHARES = [0.96, 0.84, 0.68, 0.5, 0.32, 0.16, 0.04];
+const FADE_SHARES = [0.84, 0.68, 0.5, 0.32, 0.16, 0.04, 0];
 
 interface ScrimProps {
   edge: "top" | "bottom";
@@ -16,13 +16,13 @@ interface ScrimProps {
 /** Darkens its parent, which touches the given screen edge, and fades out beyond it. */
 export function Scrim({ edge, opacity = SCRIM_OPACITY }: ScrimProps): ReactElement {
   const isTop = edge === "top";
-  const color = getScrimColor(opacity);
-  const fadeColors = FADE_SHARES.map((share) => getScrimColor(opacity * share));
+  const getColor = (share: number): string => getScrimColor(opacity * share);
+
   return (
     <View style={[styles.scrim, isTop ? styles.top : styles.bottom]}>
-      <View style={[styles.solid, { backgroundColor: color }]} />
+      <View style={[styles.solid, { backgroundColor: getColor(1) }]} />
       <LinearGradient
-        colors={[color, ...fadeColors, getScrimColor(0)]}
+        colors={[getColor(1), getColor(0.96), ...FADE_SHARES.map(getColor)]}
         start={{ x: 0, y: isTop ? 0 : 1 }}
         end={{ x: 0, y: isTop ? 1 : 0 }}
         style={styles.fade}

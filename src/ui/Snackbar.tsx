@@ -16,14 +16,15 @@ interface SnackbarProps {
 }
 
 /** Controls that reach higher are covered, so that the snackbar stays on the screen. */
-const MAX_OFFSET_SHARE = 0.5;
+const MAX_OFFSET_SHARES = { inline: 0.7, stacked: 0.4 };
 
 export function Snackbar({ sheetId, bottomOffset }: SnackbarProps): ReactElement | null {
   const state = useContext(SnackbarStateContext);
   const { hideSnackbar } = useSnackbar();
   const isDark = useSystemPalette().scheme === "dark";
   const isStacked = useIsLargeText();
-  const maxOffset = useWindowDimensions().height * MAX_OFFSET_SHARE;
+  const maxOffset =
+    useWindowDimensions().height * MAX_OFFSET_SHARES[isStacked ? "stacked" : "inline"];
   if (!state.snackbar || state.sheetId !== sheetId) return null;
 
   const { message, action } = state.snackbar;

@@ -9,7 +9,7 @@ import { Thumbnail } from "../../ui/Thumbnail";
 import { spacing } from "../../ui/tokens";
 import { useFormat } from "../format/useFormat";
 import { openWallpaper } from "../home/openWallpaper";
-import { useRuleDescriptions } from "../rules/useRuleDescriptions";
+import { describeRuleBriefly } from "../rules/describeConditions";
 import type { DayRow } from "./markDayEdges";
 import type { HistoryItem } from "./queries";
 
@@ -20,12 +20,11 @@ export function HistoryRow({
   isFirstOfDay,
   isLastOfDay,
 }: DayRow<HistoryItem>): ReactElement {
-  const { formatDay, formatTime } = useFormat();
-  const { describeRule } = useRuleDescriptions();
+  const format = useFormat();
   const { wallpaperId, failureCode, rule } = entry;
   const atMs = Date.parse(entry.at);
   const circumstances = [
-    rule && describeRule(rule),
+    rule && describeRuleBriefly(rule, format),
     text.causes[entry.cause],
     text.targets[entry.target],
   ]
@@ -36,7 +35,7 @@ export function HistoryRow({
     <View>
       {isFirstOfDay && (
         <Text role="heading" variant="label" color="secondary" style={styles.heading}>
-          {formatDay(atMs)}
+          {format.formatDay(atMs)}
         </Text>
       )}
       <Card style={[!isFirstOfDay && styles.squareTop, !isLastOfDay && styles.squareBottom]}>
@@ -53,7 +52,7 @@ export function HistoryRow({
           title={entry.title ?? (failureCode ? text.nothingPicked : text.deletedWallpaper)}
           error={failureCode ? text.failures[failureCode] : undefined}
           subtitle={circumstances}
-          value={formatTime(atMs)}
+          value={format.formatTime(atMs)}
           onPress={wallpaperId === null ? undefined : () => openWallpaper(wallpaperId)}
         />
       </Card>

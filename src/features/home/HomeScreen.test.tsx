@@ -104,6 +104,6 @@ it("explains each rule", async () => {
 it("opens a wallpaper from History", async () => {
   const { press, getPathname } = await renderHome();
   await press("History");
-  await press(screen.getByText("Morning, 06:00 to 12:00 · Theme activated"));
+  await press(screen.getByText("06:00 to 12:00 · Theme activated"));
   expect(getPathname()).toBe("/wallpaper/morning-0");
 });

@@ -94,5 +94,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   invitation: { gap: spacing.lg, paddingBottom: spacing.xs },
-  tagline: { alignSelf: "center", maxWidth: 260 },
+  tagline: { alignSelf: "center", maxWidth: 244 },
 });
