@@ -22,6 +22,30 @@ export const coverAssets: Record<string, number> = {
   "true-black": require("./true-black.webp"),
 };
 
+/** Four more pictures of each category side by side, as Metro asset IDs by category ID. */
+export const sampleStripAssets: Record<string, number> = {
+  clear: require("./clear.samples.webp"),
+  cloudy: require("./cloudy.samples.webp"),
+  rain: require("./rain.samples.webp"),
+  storm: require("./storm.samples.webp"),
+  snow: require("./snow.samples.webp"),
+  fog: require("./fog.samples.webp"),
+  dawn: require("./dawn.samples.webp"),
+  dusk: require("./dusk.samples.webp"),
+  night: require("./night.samples.webp"),
+  warm: require("./warm.samples.webp"),
+  cold: require("./cold.samples.webp"),
+  spring: require("./spring.samples.webp"),
+  autumn: require("./autumn.samples.webp"),
+  christmas: require("./christmas.samples.webp"),
+  birthday: require("./birthday.samples.webp"),
+  "new-year": require("./new-year.samples.webp"),
+  halloween: require("./halloween.samples.webp"),
+  space: require("./space.samples.webp"),
+  abstract: require("./abstract.samples.webp"),
+  "true-black": require("./true-black.samples.webp"),
+};
+
 /** A full-screen picture of each Pro category, as Metro asset IDs by category ID. */
 export const proPreviewAssets: Record<string, number> = {
   christmas: require("../starter/christmas.webp"),

@@ -16,6 +16,7 @@ import {
 import { createCatalog, createManifest } from "./output/manifest";
 import { drawMosaic } from "./output/mosaic";
 import { runRenderJobs } from "./output/runRenderJobs";
+import { writeSampleStrip } from "./output/sampleStrip";
 import { starters } from "./starters";
 
 /** These keep the pack under 80 MB and the starters near 2 MB. */
@@ -78,6 +79,7 @@ async function writeSummaries(): Promise<void> {
       `${getCover(category).slug}.thumb.webp`,
     );
     await copyFile(thumbnailPath, path.join(COVER_DIRECTORY, `${category.id}.webp`));
+    await writeSampleStrip(category);
   }
   const recipes = STRIP_CATEGORY_IDS.map((id) => getCover(getCategory(id)).recipe);
   await drawMosaic(recipes, recipes.length, 270).webp({ quality: 84 }).toFile(STRIP_PATH);

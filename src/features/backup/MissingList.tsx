@@ -8,6 +8,7 @@ import { useRuntime } from "../../store/StoreProvider";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import type { IconName } from "../../ui/Icon";
+import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { useAction } from "../../ui/useAction";
@@ -71,9 +72,17 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
 
   const remedies = (
     <Card isPadded style={styles.card}>
-      <Text role="heading" variant="bodyStrong">
-        {text.missingCount(wallpapers.length)}
-      </Text>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="bodyStrong" style={styles.title}>
+          {text.missingCount(wallpapers.length)}
+        </Text>
+        <IconButton
+          icon="delete_sweep"
+          color="secondary"
+          label={text.removeMissing}
+          onPress={removeAll.run}
+        />
+      </View>
       <Text variant="bodySmall" color="secondary">
         {text.missingMessage}
       </Text>
@@ -97,7 +106,6 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
             onPress={() => router.push("/folders")}
           />
         )}
-        <Button isCompact variant="text" label={text.removeMissing} onPress={removeAll.run} />
       </View>
     </Card>
   );
@@ -123,5 +131,12 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
-  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginVertical: -spacing.md,
+    marginRight: -spacing.md,
+  },
+  title: { flex: 1, paddingVertical: spacing.md },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
 });

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { Wallpaper } from "../../domain/wallpaper";
-import { strings } from "../../i18n";
-import { EmptyState } from "../../ui/EmptyState";
+import { Banner } from "../../ui/Banner";
+import { Icon } from "../../ui/Icon";
 import { navigateBack } from "../../ui/navigateBack";
-import { Surface } from "../../ui/palette";
 import { Thumbnail } from "../../ui/Thumbnail";
 import { radius } from "../../ui/tokens";
 import { HelpButton } from "../help/HelpButton";
@@ -16,36 +15,13 @@ import { DetailCaption } from "./DetailCaption";
 import { NeighborPager } from "./NeighborPager";
 import { PictureScreen } from "./PictureScreen";
 import { useWallpaperDetailQuery, type WallpaperDetail } from "./queries";
+import { getUnusableNotice } from "./unusableNotice";
 import { WallpaperFallback } from "./WallpaperFallback";
 import { WallpaperPicture } from "./WallpaperPicture";
-
-const text = strings.detail;
 
 interface DetailScreenProps {
   initialWallpaperId: string;
   listId: string | null;
-}
-
-function UnusableNotice({ wallpaper }: { wallpaper: Wallpaper }): ReactElement {
-  if (wallpaper.kind === "live") {
-    return (
-      <EmptyState
-        icon="extension_off"
-        title={text.uninstalledTitle}
-        message={text.uninstalledMessage}
-      />
-    );
-  }
-  if (wallpaper.missing && wallpaper.origin === "bundled") {
-    return (
-      <EmptyState
-        icon="cloud_download"
-        title={strings.library.notDownloaded}
-        message={text.notDownloadedMessage}
-      />
-    );
-  }
-  return <EmptyState icon="broken_image" title={text.missingTitle} message={text.missingMessage} />;
 }
 
 export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps): ReactElement {
@@ -72,9 +48,9 @@ export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps):
     if (isCurrent && !isUsable) {
       return (
         <View style={styles.centered}>
-          <Surface kind="dark">
-            <UnusableNotice wallpaper={page} />
-          </Surface>
+          <View style={styles.unusableIcon}>
+            <Icon name={getUnusableNotice(page).icon} size={96} />
+          </View>
         </View>
       );
     }
@@ -86,7 +62,7 @@ export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps):
           onError={() => setUndecodableIds((ids) => [...ids, page.id])}
         />
         {page.kind === "live" && (
-          <View style={[styles.centered, styles.liveFrame]}>
+          <View style={styles.centered}>
             <Thumbnail
               source={page.thumbUri}
               width={200}
@@ -115,6 +91,7 @@ export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps):
       }
       bottom={
         <>
+          {!isUsable && <Banner tone="warning" {...getUnusableNotice(wallpaper)} />}
           <DetailCaption detail={detail} />
           <DetailActions
             detail={detail}
@@ -130,7 +107,7 @@ export function DetailScreen({ initialWallpaperId, listId }: DetailScreenProps):
 }
 
 const styles = StyleSheet.create({
-  centered: { flex: 1, justifyContent: "center", paddingBottom: 140 },
-  liveFrame: { alignItems: "center" },
+  centered: { flex: 1, alignItems: "center", justifyContent: "center", paddingBottom: 140 },
+  unusableIcon: { marginBottom: 80, opacity: 0.25 },
   liveThumbnail: { borderRadius: radius.sheet, boxShadow: "0 12px 40px rgba(0, 0, 0, 0.4)" },
 });

@@ -87,8 +87,8 @@ export function DirectoryCard({ directory }: { directory: DirectorySummary }): R
 
 const styles = StyleSheet.create({
   texts: { gap: 2, paddingHorizontal: spacing.lg, paddingTop: 14 },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  title: { flex: 1 },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  title: { flexGrow: 1, flexBasis: "55%" },
   message: { marginTop: spacing.sm },
   footer: {
     flexDirection: "row",

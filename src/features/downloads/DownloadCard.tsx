@@ -10,11 +10,11 @@ import { Thumbnail } from "../../ui/Thumbnail";
 import { radius, spacing } from "../../ui/tokens";
 import { useFormat } from "../format/useFormat";
 import { DownloadControls } from "./DownloadControls";
-import { getCategoryCover, getDownloadByteSize } from "./packCatalog";
+import { getCategoryCover, getCategorySampleStrip, getDownloadByteSize } from "./packCatalog";
 
 const COVER_SIZE = { width: 100, height: 180 };
-/** Blank cards on both sides of the cover, which suggest the rest of the category. */
-const BLANK_CARD_TRANSFORMS = [-1, 1].flatMap((side) => [
+/** One for each picture of the sample strip, on both sides of the cover. */
+const SAMPLE_TRANSFORMS = [-1, 1].flatMap((side) => [
   [{ translateX: side * 100 }, { scale: 0.84 }],
   [{ translateX: side * 184 }, { scale: 0.68 }],
 ]);
@@ -28,8 +28,14 @@ export function DownloadCard({ category }: { category: Category }): ReactElement
     <Card>
       <View style={styles.hero}>
         <Image source={cover} blurRadius={24} accessibilityLabel="" style={styles.backdrop} />
-        {BLANK_CARD_TRANSFORMS.map((transform, index) => (
-          <View key={index} style={[styles.blankCard, { transform }]} />
+        {SAMPLE_TRANSFORMS.map((transform, index) => (
+          <View key={index} style={[styles.sample, { transform }]}>
+            <Image
+              source={getCategorySampleStrip(category.id)}
+              accessibilityLabel=""
+              style={[styles.sampleStrip, { marginLeft: -index * COVER_SIZE.width }]}
+            />
+          </View>
         ))}
         <Thumbnail source={cover} {...COVER_SIZE} borderRadius={radius.tile} style={styles.cover} />
       </View>
@@ -51,13 +57,13 @@ const styles = StyleSheet.create({
   // Extends past the bounds, because a blur fades at the image's edges.
   backdrop: { position: "absolute", inset: -spacing.xxl },
   cover: { borderRadius: radius.tile, boxShadow: "0 4px 16px rgba(0, 0, 0, 0.4)" },
-  blankCard: {
+  sampleStrip: { ...COVER_SIZE, width: COVER_SIZE.width * SAMPLE_TRANSFORMS.length },
+  sample: {
     ...COVER_SIZE,
     position: "absolute",
     borderRadius: radius.tile,
-    borderWidth: 1,
-    borderColor: "rgba(255, 255, 255, 0.3)",
-    backgroundColor: "rgba(255, 255, 255, 0.14)",
+    overflow: "hidden",
+    boxShadow: "0 2px 10px rgba(0, 0, 0, 0.35)",
   },
   body: { gap: spacing.md, padding: spacing.lg },
   texts: {

@@ -37,7 +37,9 @@ export function DownloadControls({ category }: { category: Category }): ReactEle
           title={text.failedTitle(category.name)}
           message={text.failures[status.failure]}
         />
-        <Button label={common.retry} icon="refresh" onPress={start.run} />
+        {status.failure !== "notConfigured" && (
+          <Button label={common.retry} icon="refresh" onPress={start.run} />
+        )}
       </View>
     );
   }

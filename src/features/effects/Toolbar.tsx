@@ -73,7 +73,7 @@ export function Toolbar(props: ToolbarProps): ReactElement {
 const styles = StyleSheet.create({
   toolbar: { marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  button: { paddingHorizontal: 2 },
+  button: { paddingHorizontal: spacing.xs },
   changeDot: {
     position: "absolute",
     top: 0,

@@ -21,6 +21,7 @@ export function CategoryHeader({ category, children }: CategoryHeaderProps): Rea
   const { proUnlocked } = useSettings();
   const text = strings.library;
   const isDownloadable = category.bundled && category.downloadState !== "ready";
+  const hasToolbar = !isDownloadable || category.visibleCount + category.hiddenCount > 0;
   const describeCount = isDownloadable ? text.countWithoutDownload : text.wallpaperCount;
   return (
     <>
@@ -32,12 +33,14 @@ export function CategoryHeader({ category, children }: CategoryHeaderProps): Rea
           action={{ label: text.unlockPro, onPress: () => router.push("/purchase") }}
         />
       )}
-      <View style={styles.toolbar}>
-        <Text variant="label" color="secondary" style={styles.count}>
-          {category.visibleCount > 0 && describeCount(category.visibleCount)}
-        </Text>
-        <View style={styles.buttons}>{children}</View>
-      </View>
+      {hasToolbar && (
+        <View style={styles.toolbar}>
+          <Text variant="label" color="secondary" style={styles.count}>
+            {category.visibleCount > 0 && describeCount(category.visibleCount)}
+          </Text>
+          <View style={styles.buttons}>{children}</View>
+        </View>
+      )}
     </>
   );
 }
