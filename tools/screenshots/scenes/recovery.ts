@@ -40,13 +40,14 @@ export const scenes: Scene[] = [
   },
   {
     name: "render-error",
-    async arrange({ evaluate, open }) {
-      await evaluate(({ phone: { services } }) => {
-        services.phone.getLocale = () => {
-          throw new Error("Cannot read the locale");
+    async arrange({ evaluate, open, page }) {
+      await evaluate(() => {
+        Number.prototype.toLocaleString = () => {
+          throw new RangeError("Incorrect locale information provided");
         };
       });
-      await open("/backup");
+      await open("/lists");
+      await page.getByText("Something went wrong").waitFor();
     },
   },
 ];
