@@ -35,7 +35,7 @@ const OVERSCAN_ROW_COUNT = 10;
 
 /**
  * A scrolling card of draggable rows, all as tall as the tallest. It does its own windowing,
- * because a recycling list would unmount the held row during auto-scroll and end the gesture.
+ * because a recycling list would unmount the dragged row during auto-scroll and end the gesture.
  */
 export function ReorderList<Item>({
   items,
@@ -67,10 +67,10 @@ export function ReorderList<Item>({
   const mountedRows = items
     .slice(startIndex, startIndex + windowSize)
     .map((item, offset) => ({ item, index: startIndex + offset }));
-  const heldIndex = drag.move?.fromIndex ?? -1;
-  const heldItem = items[heldIndex];
-  if (heldItem !== undefined && !mountedRows.some(({ index }) => index === heldIndex)) {
-    mountedRows.push({ item: heldItem, index: heldIndex });
+  const draggedIndex = drag.move?.fromIndex ?? -1;
+  const draggedItem = items[draggedIndex];
+  if (draggedItem !== undefined && !mountedRows.some(({ index }) => index === draggedIndex)) {
+    mountedRows.push({ item: draggedItem, index: draggedIndex });
     mountedRows.sort((first, second) => first.index - second.index);
   }
 

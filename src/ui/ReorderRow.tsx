@@ -34,13 +34,13 @@ export function ReorderRow({
   children,
 }: ReorderRowProps): ReactElement {
   const palette = usePalette();
-  const { move, heldRowY } = drag;
-  const isHeld = move?.fromIndex === index;
+  const { move, draggedRowY } = drag;
+  const isDragged = move?.fromIndex === index;
   const restingY = (move ? getIndexAfterMove(index, move) : index) * rowHeight;
   const positionStyle = useAnimatedStyle(() => {
-    const y = isHeld ? heldRowY.get() : withTiming(restingY, { duration: SHIFT_DURATION_MS });
+    const y = isDragged ? draggedRowY.get() : withTiming(restingY, { duration: SHIFT_DURATION_MS });
     return { transform: [{ translateY: y }] };
-  }, [isHeld, restingY]);
+  }, [isDragged, restingY]);
 
   const pan = Gesture.Pan()
     .withTestId(`reorder-${index}`)
@@ -59,8 +59,11 @@ export function ReorderRow({
     <Animated.View
       style={[
         styles.row,
-        { height: rowHeight - ROW_GAP, backgroundColor: isHeld ? palette.control : palette.card },
-        isHeld && styles.held,
+        {
+          height: rowHeight - ROW_GAP,
+          backgroundColor: isDragged ? palette.control : palette.card,
+        },
+        isDragged && styles.dragged,
         positionStyle,
       ]}
     >
@@ -92,7 +95,7 @@ export function ReorderRow({
 
 const styles = StyleSheet.create({
   row: { position: "absolute", left: 0, right: 0, flexDirection: "row", alignItems: "center" },
-  held: { zIndex: 1, borderRadius: radius.tile, boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)" },
+  dragged: { zIndex: 1, borderRadius: radius.tile, boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)" },
   // Lets the row's own end padding overlap the handle's.
   content: { flex: 1, marginRight: -spacing.md },
   handle: {

@@ -19,10 +19,10 @@ interface ReorderDragOptions {
 }
 
 export interface ReorderDrag {
-  /** The move that a drop would make, or `null` when no row is held. */
+  /** The move that a drop would make, or `null` when no row is dragged. */
   move: Move | null;
-  /** Offset of the held row from the first row. */
-  heldRowY: SharedValue<number>;
+  /** Offset of the dragged row from the first row. */
+  draggedRowY: SharedValue<number>;
   startDrag: (index: number) => void;
   updateDrag: (translationY: number) => void;
   endDrag: (isDropped: boolean) => void;
@@ -48,17 +48,17 @@ export function useReorderDrag({
   onReorder,
 }: ReorderDragOptions): ReorderDrag {
   const [move, setMove] = useState<Move | null>(null);
-  const heldRowY = useSharedValue(0);
+  const draggedRowY = useSharedValue(0);
   const dragRef = useRef<(Move & { startScrollY: number; translationY: number }) | null>(null);
   const maxRowY = (itemCount - 1) * rowHeight;
 
-  /** Positions the held row under the pointer, and returns its offset. */
-  function positionHeldRow(): number {
+  /** Positions the dragged row under the pointer, and returns its offset. */
+  function positionDraggedRow(): number {
     const drag = dragRef.current;
     if (!drag) return 0;
     const scrollDistance = viewportRef.current.scrollY - drag.startScrollY;
     const rowY = clamp(drag.fromIndex * rowHeight + drag.translationY + scrollDistance, 0, maxRowY);
-    heldRowY.set(rowY);
+    draggedRowY.set(rowY);
     const toIndex = Math.round(rowY / rowHeight);
     if (toIndex !== drag.toIndex) {
       drag.toIndex = toIndex;
@@ -71,7 +71,7 @@ export function useReorderDrag({
   useEffect(() => {
     if (!move) return undefined;
     const timer = setInterval(() => {
-      const rowY = positionHeldRow();
+      const rowY = positionDraggedRow();
       const step = getAutoScrollStep(rowY, rowHeight, viewportRef.current);
       const canScroll = (step < 0 && rowY > 0) || (step > 0 && rowY < maxRowY);
       if (canScroll) scrollTo(viewportRef.current.scrollY + step);
@@ -81,18 +81,18 @@ export function useReorderDrag({
 
   return {
     move,
-    heldRowY,
+    draggedRowY,
     startDrag: (index) => {
       const initialMove = { fromIndex: index, toIndex: index };
       const startScrollY = viewportRef.current.scrollY;
       dragRef.current = { ...initialMove, startScrollY, translationY: 0 };
-      heldRowY.set(index * rowHeight);
+      draggedRowY.set(index * rowHeight);
       setMove(initialMove);
       playHaptic("longPress");
     },
     updateDrag: (translationY) => {
       if (dragRef.current) dragRef.current.translationY = translationY;
-      positionHeldRow();
+      positionDraggedRow();
     },
     endDrag: (isDropped) => {
       const drag = dragRef.current;

@@ -23,7 +23,7 @@ export function HistoryRow({
   const format = useFormat();
   const { wallpaperId, failureCode, rule } = entry;
   const atMs = Date.parse(entry.at);
-  const circumstances = [
+  const details = [
     rule && describeRuleBriefly(rule, format),
     text.causes[entry.cause],
     text.targets[entry.target],
@@ -51,7 +51,7 @@ export function HistoryRow({
           }
           title={entry.title ?? (failureCode ? text.nothingPicked : text.deletedWallpaper)}
           error={failureCode ? text.failures[failureCode] : undefined}
-          subtitle={circumstances}
+          subtitle={details}
           value={format.formatTime(atMs)}
           onPress={wallpaperId === null ? undefined : () => openWallpaper(wallpaperId)}
         />

@@ -24,9 +24,9 @@ import { WhySheet } from "./WhySheet";
 
 const text = strings.home;
 
-function Invitation(): ReactElement {
+function ThemePrompt(): ReactElement {
   return (
-    <View style={styles.invitation}>
+    <View style={styles.themePrompt}>
       <Text align="center" maxFontSizeMultiplier={1.5} style={styles.tagline}>
         {strings.common.tagline}
       </Text>
@@ -68,7 +68,7 @@ function LoadedHome({ status }: { status: EngineStatus }): ReactElement {
             {activeTheme ? (
               <StatusCard status={status} onChangeNow={skipActions.showNext} />
             ) : (
-              <Invitation />
+              <ThemePrompt />
             )}
           </>
         }
@@ -93,6 +93,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  invitation: { gap: spacing.lg, paddingBottom: spacing.xs },
+  themePrompt: { gap: spacing.lg, paddingBottom: spacing.xs },
   tagline: { alignSelf: "center", maxWidth: 244 },
 });

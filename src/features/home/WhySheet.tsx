@@ -60,7 +60,7 @@ export function WhySheet({
   const { masterOn } = useSettings();
   const { data, isError, refetch } = useRuleExplanationsQuery();
 
-  function leaveFor(href: Href): void {
+  function closeAndNavigate(href: Href): void {
     onClose();
     router.push(href);
   }
@@ -72,10 +72,10 @@ export function WhySheet({
       onClose={onClose}
       footer={
         <ButtonPair
-          secondary={{ label: strings.home.history, onPress: () => leaveFor("/history") }}
+          secondary={{ label: strings.home.history, onPress: () => closeAndNavigate("/history") }}
           primary={{
             label: strings.themes.editor.title,
-            onPress: () => leaveFor(getEditorHref(themeId)),
+            onPress: () => closeAndNavigate(getEditorHref(themeId)),
           }}
         />
       }

@@ -12,7 +12,7 @@ import { dismissRevocationNotice } from "../pro/purchases";
 import { getEditorHref } from "./themeRoutes";
 import { useAnnounceActivation } from "./useAnnounceActivation";
 import { useTemplateSetup } from "./useTemplateSetup";
-import { useThemeGates } from "./useThemeGates";
+import { useThemeAccess } from "./useThemeAccess";
 
 interface ThemeActivation {
   activateTheme: (theme: Theme) => void;
@@ -24,7 +24,7 @@ interface ThemeActivation {
 export function useActivateTheme(): ThemeActivation {
   const runtime = useRuntime();
   const { engine, storage } = runtime;
-  const { requireProAccess, requirePhoneAccess } = useThemeGates();
+  const { requireProAccess, requirePhoneAccess } = useThemeAccess();
   const { personalizeTemplate } = useTemplateSetup();
   const announceActivation = useAnnounceActivation();
   const { showSnackbar } = useSnackbar();

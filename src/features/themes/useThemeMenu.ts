@@ -8,7 +8,7 @@ import { type SheetAction, useDialogs } from "../../ui/useDialogs";
 import { useSnackbar } from "../../ui/useSnackbar";
 import { copyTheme } from "./themeDrafts";
 import { useTemplateSetup } from "./useTemplateSetup";
-import { useThemeGates } from "./useThemeGates";
+import { useThemeAccess } from "./useThemeAccess";
 
 const text = strings.themes.menu;
 
@@ -29,7 +29,7 @@ export function useThemeMenu({ onDuplicated, onReset, onDeleted }: ThemeMenuList
   const { chooseAction, confirm } = useDialogs();
   const { showSnackbar } = useSnackbar();
   const { resetTemplate } = useTemplateSetup();
-  const { saveThroughGates } = useThemeGates();
+  const { saveWithAccessChecks } = useThemeAccess();
 
   async function duplicateTheme(theme: Theme): Promise<void> {
     const copy = copyTheme(theme);
@@ -54,7 +54,7 @@ export function useThemeMenu({ onDuplicated, onReset, onDeleted }: ThemeMenuList
       isDestructive: true,
     });
     const template = isConfirmed ? await resetTemplate(theme) : null;
-    if (!template || !(await saveThroughGates(template))) return;
+    if (!template || !(await saveWithAccessChecks(template))) return;
     showSnackbar({ message: text.resetDone(template.name) });
     onReset?.(template);
   }

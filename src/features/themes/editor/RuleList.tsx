@@ -14,6 +14,7 @@ import { Row } from "../../../ui/Row";
 import { Section } from "../../../ui/Section";
 import { Tag } from "../../../ui/Tag";
 import { spacing } from "../../../ui/tokens";
+import { useIsLargeText } from "../../../ui/useIsLargeText";
 import { useFormat } from "../../format/useFormat";
 import type { SourceSummary } from "../../library/queries";
 import { describeRuleBriefly } from "../../rules/describeConditions";
@@ -39,6 +40,7 @@ interface RuleListProps {
 
 export function RuleList({ rules, sources, editing, error, header }: RuleListProps): ReactElement {
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const findMissingInput = useFindMissingInput();
   const readings = useLiveReadings(rules);
   const { data: explanations = [] } = useEvaluatedRulesQuery(
@@ -74,7 +76,7 @@ export function RuleList({ rules, sources, editing, error, header }: RuleListPro
         title={getTitle(rule)}
         subtitle={warning ?? describeChanges(rule)}
         subtitleColor={warning ? "warning" : "secondary"}
-        numberOfLines={2}
+        numberOfLines={isLargeText ? undefined : 2}
         tag={getStatus(rule) === "selected" && <Tag label={text.now} />}
         onPress={() => editing.editRule(rule)}
         onLongPress={() => editing.openRuleMenu(rule, getTitle(rule))}

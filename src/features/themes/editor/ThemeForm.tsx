@@ -26,7 +26,7 @@ import { useSettings } from "../../settings/useSettings";
 import type { ThemeEntry } from "../queries";
 import { findNameError } from "../themeDrafts";
 import { getDraftTrialHref, getEditorHref } from "../themeRoutes";
-import { useThemeGates } from "../useThemeGates";
+import { useThemeAccess } from "../useThemeAccess";
 import { useThemeMenu } from "../useThemeMenu";
 import { RuleList } from "./RuleList";
 import { useRuleEditing } from "./useRuleEditing";
@@ -52,7 +52,7 @@ export function ThemeForm({
 }: ThemeFormProps): ReactElement {
   const { showSnackbar } = useSnackbar();
   const { proUnlocked } = useSettings();
-  const { saveThroughGates } = useThemeGates();
+  const { saveWithAccessChecks } = useThemeAccess();
   const [savedTheme, setSavedTheme] = useState(initialTheme);
   const [draft, setDraft] = useState(initialTheme);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -88,7 +88,7 @@ export function ThemeForm({
     }
     if (nameError || rulesError) return;
     Keyboard.dismiss();
-    if (!(await saveThroughGates(draft))) return;
+    if (!(await saveWithAccessChecks(draft))) return;
     showSnackbar({ message: text.saved(draft.name.trim()) });
     closeEditor();
   }, text.saveFailed);

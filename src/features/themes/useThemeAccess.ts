@@ -7,14 +7,14 @@ import { isProTheme } from "../pro/proAccess";
 import { useRequirePro } from "../pro/useRequirePro";
 
 /** What a theme must pass before it runs. Each function resolves with false on a cancel. */
-interface ThemeGates {
+interface ThemeAccess {
   requireProAccess: (theme: Theme) => Promise<boolean>;
   requirePhoneAccess: (theme: Theme) => Promise<boolean>;
-  /** Stores an edit. An edit of the active theme passes both gates first. */
-  saveThroughGates: (theme: Theme) => Promise<boolean>;
+  /** Stores an edit. An edit of the active theme passes both checks first. */
+  saveWithAccessChecks: (theme: Theme) => Promise<boolean>;
 }
 
-export function useThemeGates(): ThemeGates {
+export function useThemeAccess(): ThemeAccess {
   const { database } = useRuntime().storage;
   const requirePro = useRequirePro();
   const setUpLiveWallpapers = useLiveSetup();
@@ -28,7 +28,7 @@ export function useThemeGates(): ThemeGates {
     return (await setUpLiveWallpapers(theme)) && requestThemeNeeds(theme);
   }
 
-  async function saveThroughGates(theme: Theme): Promise<boolean> {
+  async function saveWithAccessChecks(theme: Theme): Promise<boolean> {
     if (getTheme(database, theme.id)?.active) {
       if (!(await requireProAccess(theme)) || !(await requirePhoneAccess(theme))) return false;
     }
@@ -36,5 +36,5 @@ export function useThemeGates(): ThemeGates {
     return true;
   }
 
-  return { requireProAccess, requirePhoneAccess, saveThroughGates };
+  return { requireProAccess, requirePhoneAccess, saveWithAccessChecks };
 }
