@@ -9,6 +9,7 @@ import { Text } from "../../ui/Text";
 import { ThumbnailCollage } from "../../ui/ThumbnailCollage";
 import { getScrimColor, radius, SCRIM_OPACITY, spacing } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { getCategoryCover } from "../downloads/packCatalog";
 import { WALLPAPER_TYPES, type WallpaperType } from "./selection";
 import { WizardPage } from "./WizardPage";
@@ -22,7 +23,6 @@ const TYPE_ART: Record<WallpaperType, { icon: IconName; categoryIds: string[] }>
 /** The header and the texts of both rows, so that all four types fit without scrolling. */
 const HEIGHT_WITHOUT_PICTURES = 420;
 const MIN_PICTURE_HEIGHT = 96;
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 interface TypeCardProps {
   type: WallpaperType;
@@ -32,7 +32,8 @@ interface TypeCardProps {
 
 function TypeCard({ type, isLoading, onPress }: TypeCardProps): ReactElement {
   const palette = usePalette();
-  const { fontScale, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, (height - HEIGHT_WITHOUT_PICTURES) / 2);
   const { icon, categoryIds } = TYPE_ART[type];
   const { title, description } = strings.addWizard.types[type];
@@ -42,7 +43,7 @@ function TypeCard({ type, isLoading, onPress }: TypeCardProps): ReactElement {
       aria-busy={isLoading}
       accessibilityHint={description}
       onPress={onPress}
-      style={fontScale >= SINGLE_COLUMN_FONT_SCALE ? styles.fullCell : styles.halfCell}
+      style={isLargeText ? styles.fullCell : styles.halfCell}
     >
       <Card style={styles.card}>
         <View>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { SAMPLE_LIVE_WALLPAPERS } from "../../../dev/fakes/liveWallpapers";
-import { addPhotoList } from "../../../dev/node/samplePhotos";
+import { addPhotoList, addPhotos } from "../../../dev/node/samplePhotos";
 import { renderApp } from "../../../test/support/renderApp";
 import { createTestRuntime } from "../../../test/support/testRuntime";
 import { LIVE_CATEGORY_ID } from "../../domain/category";
@@ -84,4 +84,16 @@ test("Set now on a live wallpaper opens the picker without accessibility access"
   await press("Continue");
 
   expect(phone.live.state.pickerComponent).toBe(aurora.component);
+});
+
+test("a wallpaper that is not downloaded starts its category's download", async () => {
+  const testRuntime = await createTestRuntime();
+  testRuntime.assetSource.state.fault = { type: "stall", afterRequestCount: 0 };
+  const fields = { origin: "bundled", categoryId: "dusk", missing: true } as const;
+  await addPhotos(testRuntime.runtime, "pack", 1, fields);
+  const { press } = await renderApp("/wallpaper/pack-0", testRuntime);
+
+  await press("Download");
+
+  expect(screen.getByText("Downloading Dusk")).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { addBulkWallpapers } from "../../../test/support/largeCategory";
 import { listOwnWallpapers } from "../../../test/support/mediaFixtures";
 import { renderApp, type RenderedApp } from "../../../test/support/renderApp";
 import { createTestRuntime } from "../../../test/support/testRuntime";
+import { importDirectory } from "../directories/directoryOperations";
 import { queueDownloads } from "../downloads/downloadQueue";
 import * as listCardModule from "../lists/ListCard";
 import { createCategory } from "./categoryOperations";
@@ -108,6 +109,24 @@ it("names the rules that read a category before deleting it", async () => {
   await press("Delete category");
 
   expect(screen.getByText(/will be deleted too:.*Summer: Always/s)).toBeOnTheScreen();
+});
+
+it("names the watched directory of a category before deleting it", async () => {
+  const installation = await createTestRuntime();
+  const { id } = createCategory(installation.runtime, "Trips");
+  const treeUri = installation.phone.sharedStorage.grantAccess("Iceland");
+  await importDirectory(installation.runtime, {
+    treeUri,
+    name: "Iceland",
+    categoryId: id,
+    monitored: true,
+  });
+  const { press } = await renderApp(`/library?categoryId=${id}`, installation);
+
+  await press("Category options");
+  await press("Delete category");
+
+  expect(screen.getByText(/stop watching Iceland/)).toBeOnTheScreen();
 });
 
 it("returns to Lists after deleting a list", async () => {

@@ -112,3 +112,15 @@ test("a video of exactly 3 s is accepted", async () => {
 
   expect(await pickVideo(runtime)).toMatchObject({ durationMs: 3_000 });
 });
+
+test("deleting the video that is playing replaces it with a still image", async () => {
+  const { phone, runtime, saveClip } = await createGalleryVideo();
+  const wallpaper = await saveClip();
+  await runtime.engine.setWallpaper(wallpaper.id, "both");
+  await phone.live.closePicker(true);
+
+  await deleteWallpapers(runtime, [wallpaper.id]);
+  await phone.advanceBy(0);
+
+  expect(phone.wallpaper.state.home).toMatchObject({ kind: "image" });
+});
