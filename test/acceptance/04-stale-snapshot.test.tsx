@@ -6,7 +6,6 @@ import { renderApp } from "../support/renderApp";
 import { createTestRuntime } from "../support/testRuntime";
 
 test("offline with a snapshot 7 hours old, an unlock applies the next matching rule", async () => {
-  jest.spyOn(console, "warn").mockImplementation();
   const testRuntime = await createTestRuntime();
   testRuntime.phone.conditions.state.weatherState = "rain";
   const rain = { type: "weather" as const, params: { states: ["rain" as const] } };

@@ -40,7 +40,6 @@ describe("Pro lock", () => {
 
   test("being offline never revokes", async () => {
     const { phone, runtime, perform } = await activateAfterPurchase();
-    jest.spyOn(console, "warn").mockImplementation(() => undefined);
 
     phone.device.isOnline = false;
     await perform(() => phone.resumeApp());
