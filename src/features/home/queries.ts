@@ -6,7 +6,7 @@ import { getActiveTheme } from "../../storage/themes";
 import { api } from "../../store/api";
 import { getShownImageUri } from "./getShownImageUri";
 
-const UPCOMING_CHANGE_COUNT = 6;
+export const UPCOMING_CHANGE_COUNT = 6;
 
 export const {
   useIsFavouriteQuery,

@@ -8,7 +8,7 @@ import { listCategorySources, listListSources, type SourceSummary } from "./sour
 
 export type { SourceSummary };
 
-const PAGE_SIZE = 90;
+export const PAGE_SIZE = 90;
 
 export const { useSourcesQuery, useWallpaperPagesInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
