@@ -71,7 +71,7 @@ export function ThumbnailStrip({
               color={isSelected ? "text" : "secondary"}
               align="center"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.1}
             >
               {label}
             </Text>
