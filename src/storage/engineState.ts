@@ -21,3 +21,8 @@ export function saveEngineState(database: Database, state: EngineState): void {
     [JSON.stringify(state)],
   );
 }
+
+/** Saves this one field, so that a check that dies before its write is still repeated. */
+export function saveLastAttemptTime(database: Database, timeMs: number): void {
+  database.run("UPDATE engine_state SET state = json_set(state, '$.lastAttemptAtMs', ?)", [timeMs]);
+}

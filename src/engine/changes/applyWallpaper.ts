@@ -2,6 +2,7 @@ import type { ChangeRequest } from "../../domain/engineState";
 import type { Target } from "../../domain/fields";
 import { SECOND_MS } from "../../domain/time";
 import type { OwnWallpaperContent } from "../../services/wallpapers";
+import { saveLastAttemptTime } from "../../storage/engineState";
 import { hasThemeWallpaperKind } from "../../storage/picks";
 import { getCachedActiveTheme } from "../activeTheme";
 import { awaitService, type EngineContext } from "../context";
@@ -87,6 +88,8 @@ export async function applyWallpaper(
   if (!(await awaitService(context, "isSetAllowed", services.systemWallpaper.isSetAllowed()))) {
     throw new ChangeError("notAllowed", "The device does not allow wallpaper changes");
   }
+  // Throws on a full disk: a change that cannot be recorded would repeat in the next process.
+  saveLastAttemptTime(context.storage.database, services.clock.now());
 
   const appliedComponent = await getAppliedComponent(context);
   const isOwnServiceApplied = appliedComponent === services.liveWallpapers.ownComponent;

@@ -135,6 +135,15 @@ describe("writing", () => {
     expect((await test.getStatus()).hasPrevious).toBe(false);
   });
 
+  it("writes nothing that the database has no room to record", async () => {
+    const test = await createEngineTest({ a: 2 });
+    await test.activate([createIntervalRule("a", 15)]);
+    test.phone.sql.state.isDiskFull = true;
+    await test.phone.advanceBy(15 * MINUTE_MS);
+    expect(test.phone.wallpaper.writes).toHaveLength(0);
+    expect((await test.getStatus()).failure?.failureCode).toBe("storageFull");
+  });
+
   it("reports a full disk as such", async () => {
     const test = await createEngineTest({ a: 1 });
     test.phone.disk.state.isFull = true;
