@@ -43,7 +43,7 @@ it("shows lost access, and grants it again", async () => {
   const app = await watchCameraDirectory();
   screen.unmount();
   app.phone.sharedStorage.state.grantedTreeUris = [];
-  const { phone, press } = await renderApp("/folders", app);
+  const { phone, press } = await renderApp("/directories", app);
   expect(screen.getByText("Access lost")).toBeOnTheScreen();
 
   phone.pickers.queueAnswer("directory", "DCIM/Camera");

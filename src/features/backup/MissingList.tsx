@@ -103,7 +103,7 @@ export function MissingList({ wallpapers, header, hasFooter }: MissingListProps)
             variant="tonal"
             icon="folder_open"
             label={text.openDirectories}
-            onPress={() => router.push("/folders")}
+            onPress={() => router.push("/directories")}
           />
         )}
       </View>

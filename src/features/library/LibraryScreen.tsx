@@ -112,7 +112,7 @@ function LoadedLibraryScreen({ categories, category }: LoadedCategories): ReactE
             <IconButton
               icon="folder"
               label={text.directories}
-              onPress={() => router.push("/folders")}
+              onPress={() => router.push("/directories")}
             />
             <HelpButton topic="library" />
           </>

@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactElement {
             hasChevron
             icon="folder"
             title={text.directories}
-            onPress={() => router.push("/folders")}
+            onPress={() => router.push("/directories")}
           />
           <Row
             hasChevron

@@ -42,7 +42,7 @@ export const videoTrimmer: HelpScript<"videoTrimmer"> = async (driver, { showCar
 export const directories: HelpScript<"directories"> = async (driver, { showCard, tap }) => {
   const text = strings.directories;
   await addDirectory(driver, "DCIM/Camera", 3, true);
-  await driver.open("/folders");
+  await driver.open("/directories");
   await driver.evaluate(({ samples }) => samples.addGalleryPhotos("DCIM/Camera", 1));
   const scanButton = getButton(driver, text.actionLabel(text.scanNow, "Camera"));
   const stopButton = getButton(driver, text.actionLabel(text.stopWatching, "Camera"));

@@ -2,9 +2,9 @@ import { addDirectory, press } from "../../driver/mediaSteps";
 import type { Scene } from "../../driver/types";
 
 export const scenes: Scene[] = [
-  { name: "folders-empty", arrange: ({ open }) => open("/folders") },
+  { name: "directories-empty", arrange: ({ open }) => open("/directories") },
   {
-    name: "folders",
+    name: "directories",
     async arrange(driver) {
       await addDirectory(driver, "DCIM/Camera", 3, true);
       await addDirectory(
@@ -13,22 +13,22 @@ export const scenes: Scene[] = [
         4,
         false,
       );
-      await driver.open("/folders");
+      await driver.open("/directories");
     },
   },
   {
-    name: "folders-access-lost",
+    name: "directories-access-lost",
     async arrange(driver) {
       await addDirectory(driver, "DCIM/Camera", 3, true);
       await driver.evaluate(({ phone }) => (phone.sharedStorage.state.grantedTreeUris = []));
-      await driver.open("/folders");
+      await driver.open("/directories");
     },
   },
   {
-    name: "folders-remove",
+    name: "directories-remove",
     async arrange(driver) {
       await addDirectory(driver, "DCIM/Camera", 3, true);
-      await driver.open("/folders");
+      await driver.open("/directories");
       await press(driver, "Remove: Camera");
     },
   },
